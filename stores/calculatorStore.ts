@@ -1,0 +1,66 @@
+import * as v from 'valibot';
+
+import { type Tool, TOOLS } from '@/lib/calculators/tools';
+import type { FormInputs } from '@/lib/form/field';
+import { getSettingsInputs } from '@/lib/form/sharedFields';
+import type { Settings } from '@/lib/settings';
+
+import { applyInputPatch, type InputSource } from './form/inputSource';
+import { type Collection, persistCollection } from './persistence/persistCollection';
+import type { SettingsStore } from './settingsStore';
+import type { StoreContext } from './storeContext';
+
+const calcStateSchema = v.object({ tool: v.picklist(TOOLS), inputs: v.record(v.string(), v.string()) });
+
+type CalcState = v.InferOutput<typeof calcStateSchema>;
+
+export interface CalculatorStore extends Collection<CalcState> {
+  /** Returns the last inputs of `tool`, over the defaults from Settings. */
+  getInputSource(tool: Tool): InputSource;
+}
+
+const NO_INPUTS: FormInputs = {};
+
+function createToolInputSource(
+  tool: Tool,
+  collection: Collection<CalcState>,
+  settingsStore: SettingsStore,
+): InputSource {
+  let cache: { editedInputs: FormInputs; settings: Settings; inputs: FormInputs } | undefined;
+  const getEditedInputs = () =>
+    collection.getState().records.find((record) => record.tool === tool)?.inputs ?? NO_INPUTS;
+
+  return {
+    getInputs() {
+      const editedInputs = getEditedInputs();
+      const settings = settingsStore.getSettings();
+      if (cache?.editedInputs !== editedInputs || cache.settings !== settings) {
+        cache = { editedInputs, settings, inputs: { ...getSettingsInputs(settings), ...editedInputs } };
+      }
+      return cache.inputs;
+    },
+    updateInputs: (patch) =>
+      collection.saveRecord({ tool, inputs: applyInputPatch(getEditedInputs(), patch) }),
+    resetInputs() {
+      const inputs = getEditedInputs();
+      collection.saveRecord({ tool, inputs: NO_INPUTS });
+      return () => collection.saveRecord({ tool, inputs });
+    },
+    subscribe(listener) {
+      const subscriptions = [collection.subscribe(listener), settingsStore.subscribe(listener)];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+  };
+}
+
+export function createCalculatorStore(context: StoreContext, settingsStore: SettingsStore): CalculatorStore {
+  const collection = persistCollection(
+    { name: 'calcState', label: 'calculator inputs', schema: calcStateSchema, getId: ({ tool }) => tool },
+    context,
+  );
+  const sources: Partial<Record<Tool, InputSource>> = {};
+  return {
+    ...collection,
+    getInputSource: (tool) => (sources[tool] ??= createToolInputSource(tool, collection, settingsStore)),
+  };
+}

@@ -1,0 +1,2 @@
+// Jest has no CSS pipeline; styles are checked in Chromium.
+module.exports = {};

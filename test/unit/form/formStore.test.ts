@@ -1,0 +1,70 @@
+import { FINAL_VOLUME_FIELD, getDilutionFields } from '@/lib/calculators/dilution/dilutionForm';
+import { readField } from '@/lib/form/readField';
+import { MINIMUM_VOLUME_FIELD } from '@/lib/form/sharedFields';
+import { createFormStore } from '@/stores/form/formStore';
+
+import { flushPromises } from '../../fakes/createFakeServices';
+import { launchApp } from '../launchApp';
+
+const COMMA_LOCALE = { locale: { getDecimalSeparator: () => ',' } };
+
+const createForm = ({ stores, services }) =>
+  createFormStore(stores.calculators.getInputSource('dilution'), getDilutionFields, services);
+
+function readValue(form, field) {
+  const reading = readField(form.source.getInputs(), field);
+  return reading.quantity?.value.toString() ?? reading.status;
+}
+
+test.each([
+  [',', COMMA_LOCALE, {}],
+  ['.', {}, COMMA_LOCALE],
+])(
+  '1%s250 from the keypad keeps its value when the locale changes',
+  async (separator, firstLocale, secondLocale) => {
+    const app = await launchApp(firstLocale);
+    const form = createForm(app);
+    form.focusField(FINAL_VOLUME_FIELD);
+    [...`1${separator}250`].forEach(form.pressKey);
+    form.pressUnitKey('µL');
+    await flushPromises();
+    expect(readValue(createForm(await app.relaunchApp(secondLocale)), FINAL_VOLUME_FIELD)).toBe('1.25');
+  },
+);
+
+test('pasted ambiguous text stays ambiguous after a unit key', async () => {
+  const form = createForm(await launchApp(COMMA_LOCALE));
+  form.focusField(FINAL_VOLUME_FIELD);
+  form.changeText(FINAL_VOLUME_FIELD, '1,000');
+  form.pressKey(',');
+  form.pressUnitKey('µL');
+  expect(readValue(form, FINAL_VOLUME_FIELD)).toBe('ambiguous');
+});
+
+test('ignores the selection events that a key causes, but not later ones', async () => {
+  const app = await launchApp();
+  const form = createForm(app);
+  form.focusField(FINAL_VOLUME_FIELD);
+  for (const digit of '123') {
+    form.pressKey(digit);
+    form.changeSelection(FINAL_VOLUME_FIELD, { start: 0, end: 0 });
+  }
+  app.services.clock.advanceTime(1000);
+  form.changeSelection(FINAL_VOLUME_FIELD, { start: 1, end: 1 });
+  form.pressKey('9');
+  expect(form.source.getInputs().v2).toBe('1923');
+});
+
+test('the minimum volume follows Settings until it is edited, and again after Reset', async () => {
+  const app = await launchApp();
+  const form = createForm(app);
+  form.focusField(MINIMUM_VOLUME_FIELD);
+  form.pressUnitKey('µL');
+  app.stores.settings.updateSettings({ minPipetteUl: 2 });
+  expect(readValue(form, MINIMUM_VOLUME_FIELD)).toBe('2');
+  form.changeText(MINIMUM_VOLUME_FIELD, '1');
+  app.stores.settings.updateSettings({ minPipetteUl: 3 });
+  expect(readValue(form, MINIMUM_VOLUME_FIELD)).toBe('1');
+  form.resetForm();
+  expect(readValue(form, MINIMUM_VOLUME_FIELD)).toBe('3');
+});
