@@ -1,0 +1,62 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { useState } from 'react';
+import { createStore } from 'zustand';
+
+import { OverlayHost } from '@/components/overlay/Overlay';
+import { TabBar, TabButton } from '@/components/TabBar';
+import { TabBarContext } from '@/hooks/useTabBar';
+import { colors } from '@/lib/theme';
+
+import { CalculateStack } from '../calculate/CalculateStack';
+import type { TabRoutes } from './routes';
+
+const TABS = [
+  { name: 'Calculate', component: CalculateStack, icon: 'calculator-outline', activeIcon: 'calculator' },
+] as const;
+
+const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } };
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+function RootTabBar({ state, navigation }: BottomTabBarProps) {
+  const selectTab = (name: string, index: number) => {
+    // On the active tab, this event returns its stack to the root screen.
+    navigation.emit({ type: 'tabPress', target: state.routes[index]?.key, canPreventDefault: true });
+    if (index !== state.index) navigation.navigate(name);
+  };
+  return (
+    <TabBar>
+      {TABS.map(({ name, icon, activeIcon }, index) => (
+        <TabButton
+          key={name}
+          label={name}
+          icon={icon}
+          activeIcon={activeIcon}
+          isActive={index === state.index}
+          onPress={() => selectTab(name, index)}
+        />
+      ))}
+    </TabBar>
+  );
+}
+
+export function RootNavigator() {
+  const [tabBarStore] = useState(() => createStore(() => ({ hideRequestCount: 0 })));
+  return (
+    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+      <TabBarContext value={tabBarStore}>
+        <OverlayHost>
+          <Tabs.Navigator
+            screenOptions={{ headerShown: false }}
+            tabBar={(props) => <RootTabBar {...props} />}
+          >
+            {TABS.map(({ name, component }) => (
+              <Tabs.Screen key={name} name={name} component={component} />
+            ))}
+          </Tabs.Navigator>
+        </OverlayHost>
+      </TabBarContext>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+
+import { FormContext } from '@/hooks/useForm';
+import { useStores } from '@/hooks/useStores';
+import { useTabBarClearance } from '@/hooks/useTabBar';
+import { useViewport } from '@/hooks/useViewport';
+import type { FormStore } from '@/stores/form/formStore';
+
+import { IconButton } from '../IconButton';
+import { StackScreen } from '../StackScreen';
+import { FormScrollView } from './FormScrollView';
+import { KeypadDock } from './KeypadDock';
+
+interface CalculatorScreenProps {
+  title: string;
+  form: FormStore;
+  modeControl?: ReactNode;
+  /** Stays in view while the user types. */
+  result: ReactNode;
+  /** The fields. */
+  children: ReactNode;
+}
+
+/** The frame of a tool: Reset, the result above the fields (beside them on a wide screen), and the keypad. */
+export function CalculatorScreen({ title, form, modeControl, result, children }: CalculatorScreenProps) {
+  const { toasts } = useStores();
+  const { isWide } = useViewport();
+  const paddingBottom = useTabBarClearance();
+  const resetForm = () =>
+    toasts.showToast({
+      message: 'Inputs cleared',
+      tone: 'info',
+      action: { label: 'Undo', onPress: form.resetForm() },
+    });
+  return (
+    <FormContext value={form}>
+      <StackScreen
+        title={title}
+        actions={<IconButton icon="refresh-outline" label="Reset" onPress={resetForm} />}
+      >
+        <KeyboardAvoidingView behavior="padding" className="flex-1">
+          <View className="flex-1 flex-row">
+            <FormScrollView header={modeControl} pinned={!isWide && result}>
+              {children}
+            </FormScrollView>
+            {isWide && (
+              <ScrollView className="flex-1" keyboardShouldPersistTaps="always">
+                <View className="pr-4 pt-2" style={{ paddingBottom }}>
+                  {result}
+                </View>
+              </ScrollView>
+            )}
+          </View>
+        </KeyboardAvoidingView>
+        <KeypadDock />
+      </StackScreen>
+    </FormContext>
+  );
+}

@@ -1,0 +1,81 @@
+import { type ReactNode, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useForm, useIsKeypadOpen } from '@/hooks/useForm';
+import { useTabBarClearance } from '@/hooks/useTabBar';
+
+import { RevealFieldContext } from './FieldFrame';
+
+const REVEAL_MARGIN = 8;
+
+type ScrollMetrics = Record<'scrollOffset' | 'viewportHeight' | 'headerHeight' | 'pinnedHeight', number>;
+
+interface FormScrollViewProps {
+  header?: ReactNode;
+  /** Follows `header`, and stays at the top while the keypad is open. */
+  pinned?: ReactNode;
+  children: ReactNode;
+}
+
+/** Scrolls a form so that the focused field stays between the pinned content and the keypad. */
+export function FormScrollView({ header, pinned, children }: FormScrollViewProps) {
+  const form = useForm();
+  const isKeypadOpen = useIsKeypadOpen();
+  const tabBarClearance = useTabBarClearance();
+  const scrollRef = useRef<ScrollView>(null);
+  const bodyRef = useRef<View>(null);
+  const fieldRef = useRef<View>(null);
+  const metricsRef = useRef({ scrollOffset: 0, viewportHeight: 0, headerHeight: 0, pinnedHeight: 0 });
+
+  const scrollToField = () => {
+    if (!bodyRef.current || !form.getState().focusedField) return;
+    fieldRef.current?.measureLayout(bodyRef.current, (_left, top, _width, height) => {
+      const { scrollOffset, viewportHeight, headerHeight, pinnedHeight } = metricsRef.current;
+      const maxOffset = headerHeight + top;
+      const minOffset = maxOffset + pinnedHeight + height + REVEAL_MARGIN - viewportHeight;
+      const offset = Math.min(Math.max(scrollOffset, minOffset), maxOffset);
+      if (viewportHeight > 0 && offset !== scrollOffset)
+        scrollRef.current?.scrollTo({ y: offset, animated: false });
+    });
+  };
+  const revealField = (fieldView: View) => {
+    fieldRef.current = fieldView;
+    scrollToField();
+  };
+  const updateMetrics = (changes: Partial<ScrollMetrics>) => Object.assign(metricsRef.current, changes);
+  const updateLayout = (changes: Partial<ScrollMetrics>) => {
+    updateMetrics(changes);
+    scrollToField();
+  };
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      className="flex-1"
+      contentContainerStyle={{ paddingBottom: isKeypadOpen ? REVEAL_MARGIN : tabBarClearance }}
+      keyboardShouldPersistTaps="always"
+      stickyHeaderIndices={isKeypadOpen ? [1] : []}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => updateMetrics({ scrollOffset: nativeEvent.contentOffset.y })}
+      onLayout={({ nativeEvent }) => updateLayout({ viewportHeight: nativeEvent.layout.height })}
+    >
+      <View
+        className="px-4"
+        onLayout={({ nativeEvent }) => updateLayout({ headerHeight: nativeEvent.layout.height })}
+      >
+        {header && <View className="pb-0.5 pt-2">{header}</View>}
+      </View>
+      <View className="bg-background px-4">
+        <View
+          className="pt-2"
+          onLayout={({ nativeEvent }) => updateLayout({ pinnedHeight: nativeEvent.layout.height })}
+        >
+          {pinned && <View className="pb-2.5">{pinned}</View>}
+        </View>
+      </View>
+      <View ref={bodyRef} collapsable={false} className="gap-1.5 px-4">
+        <RevealFieldContext value={revealField}>{children}</RevealFieldContext>
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,8 @@
+import { type Context, useContext } from 'react';
+
+/** Returns the value of `context`. Throws if the caller is outside its provider. */
+export function useRequiredContext<Value>(context: Context<Value | null>, contextName: string): Value {
+  const value = useContext(context);
+  if (value === null) throw new Error(`${contextName} has no provider`);
+  return value;
+}
