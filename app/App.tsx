@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ToastHost } from '@/components/overlay/ToastHost';
@@ -12,19 +13,20 @@ import { ServicesContext } from '@/hooks/useServices';
 import { useStartup } from '@/hooks/useStartup';
 import { StoresContext } from '@/hooks/useStores';
 import type { Services } from '@/services';
-import { createStores } from '@/stores/createStores';
+import { createStores, type Stores } from '@/stores/createStores';
 
 import { RootNavigator } from './navigation/RootNavigator';
 
 interface AppProps {
   services: Services;
   /** Called once the first screen has rendered. */
-  onReady?(): void;
+  onReady?(stores: Stores): void;
 }
 
 export function App({ services, onReady }: AppProps) {
   const [stores] = useState(() => createStores(services));
   const isReady = useStartup(stores, services, onReady);
+  const resetCount = useStore(stores.session, (state) => state.resetCount);
   return (
     <ServicesContext value={services}>
       <StoresContext value={stores}>
@@ -34,7 +36,7 @@ export function App({ services, onReady }: AppProps) {
               <StatusBar style="light" />
               {isReady && (
                 <>
-                  <ErrorBoundary>
+                  <ErrorBoundary key={resetCount}>
                     <RootNavigator />
                   </ErrorBoundary>
                   <ToastHost />

@@ -3,10 +3,9 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
-import { App } from '@/app/App';
-
+import { DevShell } from './panel/DevShell';
 import { createBrowserServices } from './services/createBrowserServices';
 
 const services = createBrowserServices();
 
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() => createElement(DevShell, { services }));

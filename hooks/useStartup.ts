@@ -12,7 +12,7 @@ import { loadStartupCollections, startStores, synchronizeCollections } from '@/s
 const FONT_SOURCES = { Inter_400Regular, Inter_600SemiBold, Poppins_600SemiBold, ...Ionicons.font };
 
 /** Returns whether the first screen can render. The large collections start loading only after it has. */
-export function useStartup(stores: Stores, services: Services, onReady?: () => void): boolean {
+export function useStartup(stores: Stores, services: Services, onReady?: (stores: Stores) => void): boolean {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const [areCollectionsLoaded, setAreCollectionsLoaded] = useState(false);
   const isReady = areCollectionsLoaded && (areFontsLoaded || fontError !== null);
@@ -24,7 +24,7 @@ export function useStartup(stores: Stores, services: Services, onReady?: () => v
 
   useEffect(() => {
     if (!isReady) return;
-    onReady?.();
+    onReady?.(stores);
     void synchronizeCollections(stores);
   }, [isReady, stores, onReady]);
 

@@ -2,11 +2,19 @@ import type { Services } from '.';
 import { deviceBackButton } from './backButton';
 import { deviceClipboard } from './clipboard';
 import { deviceClock } from './clock';
+import { deviceFileSharing } from './fileSharing';
 import { deviceHaptics } from './haptics';
 import { deviceIds } from './ids';
+import { deviceKeepAwake } from './keepAwake';
 import { deviceLifecycle } from './lifecycle';
+import { unavailableLiveActivity } from './liveActivity';
 import { deviceLocale } from './locale';
+import { createDeviceNotifications } from './notifications';
+import { deviceScanner } from './scanner';
+import { createDeviceSound } from './sound';
+import { createDeviceSpeech } from './speech';
 import { deviceStorage } from './storage';
+import { deviceSystemSettings } from './systemSettings';
 import { deviceTextSize } from './textSize';
 
 export function createDeviceServices(): Services {
@@ -14,11 +22,19 @@ export function createDeviceServices(): Services {
     backButton: deviceBackButton,
     clipboard: deviceClipboard,
     clock: deviceClock,
+    fileSharing: deviceFileSharing,
     haptics: deviceHaptics,
     ids: deviceIds,
+    keepAwake: deviceKeepAwake,
     lifecycle: deviceLifecycle,
+    liveActivity: unavailableLiveActivity,
     locale: deviceLocale,
+    notifications: createDeviceNotifications(),
+    scanner: deviceScanner,
+    sound: createDeviceSound(),
+    speech: createDeviceSpeech(),
     storage: deviceStorage,
+    systemSettings: deviceSystemSettings,
     textSize: deviceTextSize,
   };
 }

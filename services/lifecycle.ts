@@ -6,10 +6,11 @@ export interface LifecycleService {
   subscribe(listener: (isForeground: boolean) => void): () => void;
 }
 
+/** iOS's `inactive` state, as under a system prompt, counts as foreground: notifications are still sent to the app. */
 export const deviceLifecycle: LifecycleService = {
-  isForeground: () => AppState.currentState === 'active',
+  isForeground: () => AppState.currentState !== 'background',
   subscribe(listener) {
-    const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
+    const subscription = AppState.addEventListener('change', (state) => listener(state !== 'background'));
     return () => subscription.remove();
   },
 };

@@ -2,19 +2,38 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Services } from '@/services';
 
-import { createCalculatorStore } from './calculatorStore';
+import { createCalculatorFeature } from './calculators/createCalculatorFeature';
+import type { Feature } from './feature';
+import { createNotificationPermissionStore } from './notificationPermissionStore';
+import { createRunFeature } from './runs/createRunFeature';
 import { createSettingsStore } from './settingsStore';
+import { createTimerFeature } from './timers/createTimerFeature';
 import { createToastStore } from './toastStore';
 
 export type Stores = ReturnType<typeof createStores>;
 
-/** Creates every store. Nothing is read or subscribed to until `startStores`. */
+/** Creates every store. Nothing is read or subscribed to until the functions in `lifecycle.ts` are called. */
 export function createStores(services: Services) {
   const toasts = createToastStore(services.clock);
-  const context = { services, toasts };
-  const settings = createSettingsStore(context);
-  const calculators = createCalculatorStore(context, settings);
+  const settings = createSettingsStore({ services, toasts });
+  const notificationPermission = createNotificationPermissionStore(services.notifications);
+  const context = { services, toasts, settings, notificationPermission };
+
+  const calculator = createCalculatorFeature(context);
+  const timer = createTimerFeature(context);
+  const run = createRunFeature(context);
+  const features: Feature[] = [{ collections: [settings] }, calculator.feature, timer.feature, run.feature];
+
   /** `resetCount` rises with each Delete all data, which remounts every screen. */
   const session = createStore(() => ({ resetCount: 0 }));
-  return { toasts, settings, calculators, session };
+  return {
+    toasts,
+    settings,
+    notificationPermission,
+    ...calculator.stores,
+    ...timer.stores,
+    ...run.stores,
+    session,
+    features,
+  };
 }

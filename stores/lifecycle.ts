@@ -1,44 +1,47 @@
 import type { Services } from '@/services';
 
 import type { Stores } from './createStores';
+import { combineSubscriptions, type Feature } from './feature';
 
-/** The collections that the first screen needs. */
-function getStartupCollections({ settings, calculators }: Stores) {
-  return [settings, calculators];
-}
+const listCollections = (features: readonly Feature[]) => features.flatMap(({ collections }) => collections);
 
-function getAllCollections(stores: Stores) {
-  return getStartupCollections(stores);
-}
-
-export async function loadStartupCollections(stores: Stores): Promise<void> {
-  await Promise.all(getStartupCollections(stores).map((collection) => collection.loadRecords()));
+/** Loads the collections that the first screen needs. */
+export async function loadStartupCollections({ features }: Stores): Promise<void> {
+  const collections = listCollections(features.filter(({ isDeferred }) => !isDeferred));
+  await Promise.all(collections.map((collection) => collection.loadRecords()));
 }
 
 /** Loads every collection that is not ready, and retries failed writes. */
-export async function synchronizeCollections(stores: Stores): Promise<void> {
+export async function synchronizeCollections({ features }: Stores): Promise<void> {
   await Promise.all(
-    getAllCollections(stores).flatMap((collection) => [collection.loadRecords(), collection.flushWrites()]),
+    listCollections(features).flatMap((collection) => [collection.loadRecords(), collection.flushWrites()]),
   );
 }
 
 /** Connects the stores to the device. Returns a function that disconnects them. */
 export function startStores(stores: Stores, services: Services): () => void {
-  const subscriptions = [services.lifecycle.subscribe(() => void synchronizeCollections(stores))];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  void stores.notificationPermission.refreshPermission();
+  return combineSubscriptions([
+    ...stores.features.map((feature) => feature.connectDevice?.()),
+    services.lifecycle.subscribe((isForeground) => {
+      void synchronizeCollections(stores);
+      if (isForeground) void stores.notificationPermission.refreshPermission();
+    }),
+  ]);
 }
 
 /** Returns the app to the state of a fresh install, and reports the outcome in a toast. */
-export async function deleteAllData(stores: Stores): Promise<void> {
+export async function deleteAllData({ features, session, toasts }: Stores): Promise<void> {
   // A visible toast may offer to undo an action, which would bring deleted data back.
-  stores.toasts.setState({ toasts: [] });
-  const results = await Promise.allSettled(
-    getAllCollections(stores).map((collection) => collection.clearRecords()),
-  );
+  toasts.setState({ toasts: [] });
+  const results = await Promise.allSettled([
+    ...listCollections(features).map((collection) => collection.clearRecords()),
+    ...features.map((feature) => feature.clearDevice?.()),
+  ]);
   if (results.some(({ status }) => status === 'rejected')) {
-    stores.toasts.showToast({ message: 'Some data couldn’t be deleted. Please try again.', tone: 'error' });
+    toasts.showToast({ message: 'Some data couldn’t be deleted. Please try again.', tone: 'error' });
     return;
   }
-  stores.session.setState(({ resetCount }) => ({ resetCount: resetCount + 1 }));
-  stores.toasts.showToast({ message: 'All data deleted' });
+  session.setState(({ resetCount }) => ({ resetCount: resetCount + 1 }));
+  toasts.showToast({ message: 'All data deleted' });
 }

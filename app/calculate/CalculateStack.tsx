@@ -1,8 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { type CalculateRoutes, STACK_OPTIONS } from '../navigation/routes';
+import { STACK_OPTIONS } from '../navigation/routes';
 import { DilutionScreen } from './dilution/DilutionScreen';
 import { HubScreen } from './HubScreen';
+import type { CalculateRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<CalculateRoutes>();
 

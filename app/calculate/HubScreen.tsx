@@ -2,8 +2,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import { TabScreen } from '@/components/TabScreen';
 
-import type { CalculateRoutes } from '../navigation/routes';
 import { DilutionCard } from './DilutionCard';
+import type { CalculateRoutes } from './routes';
 
 export function HubScreen({ navigation }: NativeStackScreenProps<CalculateRoutes, 'hub'>) {
   return (

@@ -9,10 +9,21 @@ import { TabBarContext } from '@/hooks/useTabBar';
 import { colors } from '@/lib/theme';
 
 import { CalculateStack } from '../calculate/CalculateStack';
+import { ProtocolsStack } from '../protocols/ProtocolsStack';
+import { SettingsStack } from '../settings/SettingsStack';
+import { TimersStack } from '../timers/TimersStack';
 import type { TabRoutes } from './routes';
 
 const TABS = [
   { name: 'Calculate', component: CalculateStack, icon: 'calculator-outline', activeIcon: 'calculator' },
+  {
+    name: 'Protocols',
+    component: ProtocolsStack,
+    icon: 'document-text-outline',
+    activeIcon: 'document-text',
+  },
+  { name: 'Timers', component: TimersStack, icon: 'timer-outline', activeIcon: 'timer' },
+  { name: 'Settings', component: SettingsStack, icon: 'settings-outline', activeIcon: 'settings' },
 ] as const;
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } };

@@ -3,10 +3,16 @@ import { deviceClipboard } from '@/services/clipboard';
 import { deviceClock } from '@/services/clock';
 import { deviceIds } from '@/services/ids';
 import { deviceLifecycle } from '@/services/lifecycle';
+import { unavailableLiveActivity } from '@/services/liveActivity';
 import { deviceLocale } from '@/services/locale';
 
 import { browserBackButton } from './backButton';
-import { browserHaptics } from './haptics';
+import { browserHaptics, browserKeepAwake, browserSystemSettings } from './deviceEvents';
+import { createBrowserFileSharing } from './fileSharing';
+import { createBrowserNotifications } from './notifications';
+import { createBrowserScanner } from './scanner';
+import { createBrowserSound } from './sound';
+import { createBrowserSpeech } from './speech';
 import { browserStorage } from './storage';
 import { browserTextSize } from './textSize';
 
@@ -18,11 +24,19 @@ export function createBrowserServices() {
     backButton: browserBackButton,
     clipboard: deviceClipboard,
     clock: deviceClock,
+    fileSharing: createBrowserFileSharing(),
     haptics: browserHaptics,
     ids: deviceIds,
+    keepAwake: browserKeepAwake,
     lifecycle: deviceLifecycle,
+    liveActivity: unavailableLiveActivity,
     locale: deviceLocale,
+    notifications: createBrowserNotifications(),
+    scanner: createBrowserScanner(),
+    sound: createBrowserSound(),
+    speech: createBrowserSpeech(),
     storage: browserStorage,
+    systemSettings: browserSystemSettings,
     textSize: browserTextSize,
   } satisfies Services;
 }

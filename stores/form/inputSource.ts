@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import type { FormInputs, InputPatch } from '@/lib/form/field';
 
 /** Holds the inputs of one form. */
@@ -17,4 +19,19 @@ export function applyInputPatch(inputs: FormInputs, patch: InputPatch): FormInpu
     else patchedInputs[key] = value;
   }
   return patchedInputs;
+}
+
+/** Creates a source that is held in memory only. */
+export function createDraftInputSource(initialInputs: FormInputs): InputSource {
+  const store = createStore(() => initialInputs);
+  return {
+    getInputs: store.getState,
+    subscribe: store.subscribe,
+    updateInputs: (patch) => store.setState((inputs) => applyInputPatch(inputs, patch), true),
+    resetInputs() {
+      const previousInputs = store.getState();
+      store.setState(initialInputs, true);
+      return () => store.setState(previousInputs, true);
+    },
+  };
 }

@@ -3,22 +3,21 @@ import { startStores, synchronizeCollections } from '@/stores/lifecycle';
 
 import { createFakeClock } from '../fakes/clock';
 import { createFakeServices, flushPromises } from '../fakes/createFakeServices';
-import { createFakeStorage } from '../fakes/storage';
 
 /** Starts every store on fake services, as a launch does. */
-export async function launchApp(serviceOverrides = {}) {
-  const services = createFakeServices(serviceOverrides);
+export async function launchApp({ device = {}, ...serviceOverrides } = {}) {
+  const services = createFakeServices({ device, ...serviceOverrides });
   const stores = createStores(services);
   const stopStores = startStores(stores, services);
   await synchronizeCollections(stores);
   await flushPromises();
 
-  /** Kills the app without letting it finish any write, and launches it again on the same stored values. */
+  /** Kills the app without letting it finish any write, and launches it again on the same device. */
   function relaunchApp(nextOverrides = {}) {
     services.storage.operationBudget = 0;
     stopStores();
     return launchApp({
-      storage: createFakeStorage(services.storage.values),
+      device,
       clock: createFakeClock(services.clock.getTime()),
       ...nextOverrides,
     });

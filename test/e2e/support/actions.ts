@@ -36,3 +36,28 @@ export async function setTextScale(page, scale) {
     scale * 100,
   );
 }
+
+/** Records the `meniscus:<name>` events of the dev entry's stand-ins. Returns a function that reads their details. */
+export async function recordDeviceEvents(page, name) {
+  const details = await page.evaluateHandle((type) => {
+    const recordedDetails = [];
+    window.addEventListener(type, (event) => recordedDetails.push(event.detail));
+    return recordedDetails;
+  }, `meniscus:${name}`);
+  return () => details.jsonValue();
+}
+
+/** Stores the records of a collection before the first launch. A later reload keeps what the app has stored since. */
+export async function seedCollection(page, name, records) {
+  await page.addInitScript(
+    ([key, value]) => {
+      if (!sessionStorage.getItem(key)) localStorage.setItem(key, value);
+      sessionStorage.setItem(key, 'seeded');
+    },
+    [`meniscus.${name}`, JSON.stringify({ version: 1, records })],
+  );
+}
+
+export function readCollection(page, name) {
+  return page.evaluate((key) => JSON.parse(localStorage.getItem(key))?.records ?? [], `meniscus.${name}`);
+}

@@ -5,10 +5,11 @@ import type { FormInputs } from '@/lib/form/field';
 import { getSettingsInputs } from '@/lib/form/sharedFields';
 import type { Settings } from '@/lib/settings';
 
-import { applyInputPatch, type InputSource } from './form/inputSource';
-import { type Collection, persistCollection } from './persistence/persistCollection';
-import type { SettingsStore } from './settingsStore';
-import type { StoreContext } from './storeContext';
+import { combineSubscriptions } from '../feature';
+import { applyInputPatch, type InputSource } from '../form/inputSource';
+import { type Collection, persistCollection } from '../persistence/persistCollection';
+import type { SettingsStore } from '../settingsStore';
+import type { StoreContext } from '../storeContext';
 
 const calcStateSchema = v.object({ tool: v.picklist(TOOLS), inputs: v.record(v.string(), v.string()) });
 
@@ -46,10 +47,8 @@ function createToolInputSource(
       collection.saveRecord({ tool, inputs: NO_INPUTS });
       return () => collection.saveRecord({ tool, inputs });
     },
-    subscribe(listener) {
-      const subscriptions = [collection.subscribe(listener), settingsStore.subscribe(listener)];
-      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-    },
+    subscribe: (listener) =>
+      combineSubscriptions([collection.subscribe(listener), settingsStore.subscribe(listener)]),
   };
 }
 

@@ -1,0 +1,3 @@
+import type { Tool } from '@/lib/calculators/tools';
+
+export type CalculateRoutes = Record<'hub' | Tool, undefined>;

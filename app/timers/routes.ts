@@ -1,0 +1,1 @@
+export type TimersRoutes = { timers: undefined };

@@ -1,0 +1,8 @@
+import type { NotificationService } from '@/services/notifications';
+
+export function createBrowserNotifications() {
+  return {
+    getPermission: async () => 'granted' as const,
+    requestPermission: async () => 'granted' as const,
+  } satisfies NotificationService;
+}

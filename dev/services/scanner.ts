@@ -1,0 +1,5 @@
+import { deviceScanner, type ScannerService } from '@/services/scanner';
+
+export function createBrowserScanner(): ScannerService {
+  return deviceScanner;
+}

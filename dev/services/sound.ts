@@ -1,0 +1,1 @@
+export { createDeviceSound as createBrowserSound } from '@/services/sound';

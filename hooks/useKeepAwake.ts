@@ -1,0 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native';
+
+import { useServices } from './useServices';
+
+/** Keeps the screen on while the calling screen is focused. */
+export function useKeepAwake(): void {
+  useFocusEffect(useServices().keepAwake.acquireLock);
+}
