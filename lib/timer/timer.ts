@@ -45,3 +45,20 @@ export function listRunningTimers(timers: readonly Timer[]): Timer[] {
     .filter(({ state }) => state === 'running')
     .sort((first, second) => getEndTime(first) - getEndTime(second));
 }
+
+/** A cancelled timer is kept only so that it can be restored. */
+export function isActiveTimer({ state }: Timer): boolean {
+  return state !== 'cancelled';
+}
+
+/** Returns the done, running and paused timers in order of their end, so that none moves when it expires. */
+export function listActiveTimers(timers: readonly Timer[]): Timer[] {
+  return timers
+    .filter(isActiveTimer)
+    .map((timer) => ({ timer, endTime: getEndTime(timer) }))
+    .sort(
+      (first, second) =>
+        first.endTime - second.endTime || first.timer.remainingSec - second.timer.remainingSec,
+    )
+    .map(({ timer }) => timer);
+}

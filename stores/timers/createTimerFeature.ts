@@ -1,5 +1,6 @@
 import type { Feature } from '../feature';
 import type { FeatureContext } from '../storeContext';
+import { createTicker } from './createTicker';
 import { createPresetStore } from './presetStore';
 import { createTimerStore } from './timerStore';
 
@@ -7,5 +8,5 @@ export function createTimerFeature(context: FeatureContext) {
   const timers = createTimerStore(context);
   const presets = createPresetStore(context);
   const feature: Feature = { collections: [timers, presets] };
-  return { stores: { timers, presets }, feature };
+  return { stores: { timers, presets, ticker: createTicker(context.services) }, feature };
 }
