@@ -28,7 +28,7 @@ export function ListRow({ icon, iconColor, title, subtitle, trailing, ...props }
     <>
       {!isLargeText && <IconBadge icon={icon} color={iconColor} />}
       <View className="flex-1">
-        <Text variant="heading">{title}</Text>
+        <Text variant={trailing || !props.onPress ? 'label' : 'heading'}>{title}</Text>
         {subtitle !== undefined && (
           <Text variant="caption" color="textMuted">
             {subtitle}

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,10 +31,10 @@ function ToastView({ toast }: { toast: Toast }) {
     <SlideIn offset={-12} style={styles.container}>
       <View
         role="status"
-        className="min-h-12 flex-row items-center rounded-3xl border border-border bg-surfaceRaised"
+        className="min-h-12 flex-row items-center rounded-2xl border border-border bg-surfaceRaised"
         style={styles.container}
       >
-        <View className="shrink flex-row items-center gap-2 py-2 pl-3.5 pr-4" style={styles.content}>
+        <View className="flex-1 flex-row items-center gap-2 py-2 pl-3.5 pr-4" style={styles.content}>
           <Icon name={TONES[tone].icon} color={TONES[tone].color} />
           <Text variant="label" maxScale={1.5} className="shrink">
             {message}
@@ -64,7 +65,12 @@ export function ToastHost() {
       style={[styles.container, { top: insets.top + 6 }]}
     >
       {toasts.map((toast) => (
-        <View key={toast.message} className="max-w-full" style={styles.container}>
+        // A short toast covers a screen's title and leaves the buttons on both sides of it visible.
+        <View
+          key={toast.message}
+          className={clsx('w-full max-w-lg', toast.tone !== 'error' && 'px-12')}
+          style={styles.container}
+        >
           <ToastView toast={toast} />
         </View>
       ))}
