@@ -8,25 +8,47 @@ export interface SpeechService {
   stopSpeaking(): void;
 }
 
-/** `getAvailableVoicesAsync` never settles if the speech engine fails to start. */
+type VoiceOptions = Pick<Speech.SpeechOptions, 'voice'>;
+
+/** A query for voices never settles if the speech engine fails to start. */
 const VOICE_TIMEOUT_MS = 3000;
 
-export function createDeviceSpeech(): SpeechService {
+/**
+ * `findOfflineVoice` resolves to the identifier of a voice that needs no network, or to null if there is none,
+ * in which case nothing is spoken. Without it, the system's default voice speaks.
+ */
+export function createDeviceSpeech(findOfflineVoice?: () => Promise<string | null>): SpeechService {
+  let latestRequestId = 0;
+
+  async function queryVoice(): Promise<VoiceOptions | null> {
+    if (!findOfflineVoice) return (await Speech.getAvailableVoicesAsync()).length > 0 ? {} : null;
+    const voice = await findOfflineVoice();
+    return voice === null ? null : { voice };
+  }
+
+  function findVoice(): Promise<VoiceOptions | null> {
+    return new Promise((resolve) => {
+      const timeout = setTimeout(() => resolve(null), VOICE_TIMEOUT_MS);
+      void queryVoice()
+        .then(resolve, () => resolve(null))
+        .finally(() => clearTimeout(timeout));
+    });
+  }
+
   return {
-    hasVoice: () =>
-      Promise.race([
-        Speech.getAvailableVoicesAsync().then(
-          (voices) => voices.length > 0,
-          () => false,
-        ),
-        new Promise<boolean>((resolve) => setTimeout(() => resolve(false), VOICE_TIMEOUT_MS)),
-      ]),
+    hasVoice: async () => (await findVoice()) !== null,
     async speakText(text, rate) {
-      await Speech.stop();
-      await new Promise<void>((resolve) =>
-        Speech.speak(text, { rate, onDone: resolve, onStopped: resolve, onError: () => resolve() }),
-      );
+      const requestId = ++latestRequestId;
+      const [voiceOptions] = await Promise.all([findOfflineVoice ? findVoice() : {}, Speech.stop()]);
+      if (!voiceOptions || requestId !== latestRequestId) return;
+      await new Promise<void>((resolve) => {
+        const onEnd = () => resolve();
+        Speech.speak(text, { ...voiceOptions, rate, onDone: onEnd, onStopped: onEnd, onError: onEnd });
+      });
     },
-    stopSpeaking: () => void Speech.stop(),
+    stopSpeaking() {
+      latestRequestId += 1;
+      void Speech.stop();
+    },
   };
 }

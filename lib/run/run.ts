@@ -13,6 +13,8 @@ export const noteSchema = v.object({
 
 export const stepLogEntrySchema = v.object({ index: wholeNumberSchema, enteredAt: timestampSchema });
 
+export const runStateSchema = v.picklist(['active', 'finished', 'abandoned']);
+
 export const runSchema = v.pipe(
   v.object({
     id: v.string(),
@@ -23,7 +25,7 @@ export const runSchema = v.pipe(
     /** When it was finished or abandoned. */
     finishedAt: v.nullable(timestampSchema),
     currentStep: wholeNumberSchema,
-    state: v.picklist(['active', 'finished', 'abandoned']),
+    state: runStateSchema,
     stepLog: v.array(stepLogEntrySchema),
     notes: v.array(noteSchema),
     /** The lock-screen and voice events that `stepLog` already includes. */

@@ -1,0 +1,50 @@
+import { UNIT_NAMES } from './unitNames';
+
+export interface QuantityMatch {
+  start: number;
+  end: number;
+  /** A number or range with its sign, or a ratio. */
+  amount: string;
+  /** What follows the amount: a unit such as `mg/mL`, a multiplication sign, or nothing for a ratio. */
+  unit: string;
+  /** Whether a hyphen joins the two, as in `a 5-min wash`. */
+  isAttributive: boolean;
+}
+
+const SPACE = '[ \\u00A0\\u2009\\u202F]';
+const EXPONENT = '(?:\\^[-−]?\\d+|⁻?[⁰¹²³⁴-⁹]+)';
+const DIGITS = `(?:\\d+(?:[.,]\\d+|${SPACE}000)*|\\.\\d+)`;
+const NUMBER = `${DIGITS}(?:(?:${SPACE}?[×x]${SPACE}?10)?${EXPONENT}|[eE][-+]?\\d+)?`;
+// A dash is a minus sign only before a temperature.
+const SIGN = `(?:[-−–](?=[\\d.]+${SPACE}?(?:[°º˚℃]|o?C\\b|to [-−–])))?`;
+const RANGE = `${SIGN}${NUMBER}(?:(?:${SPACE}?[-–]${SPACE}?| to ${SIGN})${NUMBER})?`;
+// A term with a leading zero belongs to a time of day.
+const RATIO = '\\d+(?::[1-9]\\d*(?:[.,]\\d+| 000)*)+';
+
+const unitSpellings = [...UNIT_NAMES].flatMap(([symbol, { singular, plural }]) => [symbol, singular, plural]);
+const UNIT = `(?:${[...new Set(unitSpellings)]
+  .sort((first, second) => second.length - first.length)
+  .join('|')
+  .replace(/ /g, SPACE)
+  .replace(/tre/g, 't(?:re|er)')})`;
+const WORD_END = '(?![A-Za-z\\d])';
+const COMPOUND_UNIT = `${UNIT}${WORD_END}(?:/(?:${UNIT}|well|tube|lane|sample|reaction)${WORD_END})*`;
+
+// Excludes digits within names, such as T4, DH5α and Tween-20, but not the second number of `3x5 min`.
+const WORD_START = '(?:(?<![A-Za-z\\d]|[A-Za-z]-|\\d[.,:])|(?<=\\d ?[xX]))';
+
+const QUANTITY_PATTERN = new RegExp(
+  `${WORD_START}(?:(${RANGE})(${SPACE}{0,2}|-)(${COMPOUND_UNIT}|×|[xX](?![a-z-]))|${RATIO})`,
+  'g',
+);
+
+/** Returns every number with a unit, fold and ratio in `text`, in order and without overlap. */
+export function matchQuantities(text: string): QuantityMatch[] {
+  return Array.from(text.matchAll(QUANTITY_PATTERN), (match) => ({
+    start: match.index,
+    end: match.index + match[0].length,
+    amount: match[1] ?? match[0],
+    unit: match[3]?.replace(/\s/g, ' ') ?? '',
+    isAttributive: match[2] === '-',
+  }));
+}
