@@ -37,6 +37,8 @@ export interface FieldDefinition {
   range?: FieldRange;
   /** The result does not wait for this field while it is empty. */
   isOptional?: boolean;
+  /** Replaces "Optional" in an empty optional field. */
+  placeholder?: string;
   /** A unit key skips this field while it needs no input. */
   isSecondary?: boolean;
 }

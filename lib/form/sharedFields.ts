@@ -1,7 +1,12 @@
 import { MOLAR_MASS_UNITS, VOLUME_UNITS } from '@/lib/quantity/units';
 import type { Settings } from '@/lib/settings';
 
-import type { FieldDefinition, FormInputs } from './field';
+import type { FieldDefinition, FieldRange, FormInputs } from './field';
+
+/** Returns the range of the integers from 1 to `max`. */
+export function createCountRange(max: number): FieldRange {
+  return { min: 1, max, isInteger: true, message: `Enter a whole number from 1 to ${max}` };
+}
 
 export const MINIMUM_VOLUME_FIELD: FieldDefinition = {
   name: 'minimumVolume',

@@ -25,6 +25,12 @@ export function roundSignificant(value: Fraction, digitCount = DISPLAY_DIGIT_COU
   return value.div(step).add(1, 2).floor().mul(step);
 }
 
+/** Rounds up to the displayed significant figures, for a lower bound that must hold as displayed. Requires `value` > 0. */
+export function ceilSignificant(value: Fraction): Fraction {
+  const step = getPowerOfTen(getDecimalExponent(value) - DISPLAY_DIGIT_COUNT + 1);
+  return value.div(step).ceil().mul(step);
+}
+
 /** Writes d.dd × 10^`exponent` without an exponent or trailing fractional zeros. */
 function formatPositional(digits: string, exponent: number): string {
   const paddedDigits = exponent < 0 ? '0'.repeat(-exponent) + digits : digits.padEnd(exponent + 1, '0');

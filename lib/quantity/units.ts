@@ -33,6 +33,8 @@ const UNITS = {
   mg: { kind: 'mass', exponent: -3 },
   g: { kind: 'mass', exponent: 0 },
   'cells/mL': { kind: 'cellDensity', exponent: 0 },
+  'cells/well': { kind: 'wellDensity', exponent: 0 },
+  'cells/cm²': { kind: 'areaDensity', exponent: 0 },
   'copies/µL': { kind: 'copyDensity', exponent: 0 },
   'cm²': { kind: 'area', exponent: 0 },
   '%': { kind: 'percentage', exponent: 0 },

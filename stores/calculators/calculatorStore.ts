@@ -2,21 +2,19 @@ import * as v from 'valibot';
 
 import { type Tool, TOOLS } from '@/lib/calculators/tools';
 import type { FormInputs } from '@/lib/form/field';
-import { getSettingsInputs } from '@/lib/form/sharedFields';
-import type { Settings } from '@/lib/settings';
 
 import { combineSubscriptions } from '../feature';
 import { applyInputPatch, type InputSource } from '../form/inputSource';
 import { type Collection, persistCollection } from '../persistence/persistCollection';
-import type { SettingsStore } from '../settingsStore';
 import type { StoreContext } from '../storeContext';
+import type { DefaultInputSource } from './defaultInputSource';
 
 const calcStateSchema = v.object({ tool: v.picklist(TOOLS), inputs: v.record(v.string(), v.string()) });
 
 type CalcState = v.InferOutput<typeof calcStateSchema>;
 
 export interface CalculatorStore extends Collection<CalcState> {
-  /** Returns the last inputs of `tool`, over the defaults from Settings. */
+  /** Returns the last inputs of `tool`, over the default inputs. */
   getInputSource(tool: Tool): InputSource;
 }
 
@@ -25,18 +23,18 @@ const NO_INPUTS: FormInputs = {};
 function createToolInputSource(
   tool: Tool,
   collection: Collection<CalcState>,
-  settingsStore: SettingsStore,
+  defaults: DefaultInputSource,
 ): InputSource {
-  let cache: { editedInputs: FormInputs; settings: Settings; inputs: FormInputs } | undefined;
+  let cache: { editedInputs: FormInputs; defaultInputs: FormInputs; inputs: FormInputs } | undefined;
   const getEditedInputs = () =>
     collection.getState().records.find((record) => record.tool === tool)?.inputs ?? NO_INPUTS;
 
   return {
     getInputs() {
       const editedInputs = getEditedInputs();
-      const settings = settingsStore.getSettings();
-      if (cache?.editedInputs !== editedInputs || cache.settings !== settings) {
-        cache = { editedInputs, settings, inputs: { ...getSettingsInputs(settings), ...editedInputs } };
+      const defaultInputs = defaults.getInputs();
+      if (cache?.editedInputs !== editedInputs || cache.defaultInputs !== defaultInputs) {
+        cache = { editedInputs, defaultInputs, inputs: { ...defaultInputs, ...editedInputs } };
       }
       return cache.inputs;
     },
@@ -48,11 +46,11 @@ function createToolInputSource(
       return () => collection.saveRecord({ tool, inputs });
     },
     subscribe: (listener) =>
-      combineSubscriptions([collection.subscribe(listener), settingsStore.subscribe(listener)]),
+      combineSubscriptions([collection.subscribe(listener), defaults.subscribe(listener)]),
   };
 }
 
-export function createCalculatorStore(context: StoreContext, settingsStore: SettingsStore): CalculatorStore {
+export function createCalculatorStore(context: StoreContext, defaults: DefaultInputSource): CalculatorStore {
   const collection = persistCollection(
     { name: 'calcState', label: 'calculator inputs', schema: calcStateSchema, getId: ({ tool }) => tool },
     context,
@@ -60,6 +58,6 @@ export function createCalculatorStore(context: StoreContext, settingsStore: Sett
   const sources: Partial<Record<Tool, InputSource>> = {};
   return {
     ...collection,
-    getInputSource: (tool) => (sources[tool] ??= createToolInputSource(tool, collection, settingsStore)),
+    getInputSource: (tool) => (sources[tool] ??= createToolInputSource(tool, collection, defaults)),
   };
 }

@@ -7,6 +7,7 @@ import {
   type FieldDefinition,
   type FieldEntry,
   type FieldSelector,
+  type FormInputs,
   getFieldEntry,
   getStorageKey,
   type InputPatch,
@@ -23,6 +24,8 @@ import type { InputSource } from './inputSource';
 const SELECTION_LOCK_MS = 300;
 /** A longer paste is cut to this length, at which it is still refused as too long. */
 const MAX_STORED_LENGTH = MAX_INPUT_LENGTH * 5;
+
+export type FocusSelector = (inputs: FormInputs) => FieldDefinition | undefined;
 
 export interface FormState {
   /** The field that the keypad edits. The keypad is open while this is set. */
@@ -52,8 +55,11 @@ export interface FormStore extends StoreApi<FormState> {
   changeSelection(field: FieldDefinition, selection: TextSelection): void;
   /** Declares that the following selection events come from the user. */
   unlockSelection(): void;
-  /** Applies a change that may replace the visible fields, such as a new mode, and focuses what is missing. */
-  changeLayout(patch: InputPatch): void;
+  /**
+   * Applies a change that may replace the visible fields, such as a new mode. Then focuses the field that
+   * `selectField` returns for the new inputs, by default the first empty required field.
+   */
+  changeLayout(patch: InputPatch, selectField?: FocusSelector): void;
   /** Returns a function that restores the inputs. */
   resetForm(): () => void;
 }
@@ -111,6 +117,9 @@ export function createFormStore(
   function setUnit(field: FieldDefinition, unit?: Unit): void {
     const reading = readField(source.getInputs(), field);
     setEntry(field, { text: reading.numberText, unit: unit ?? reading.unit });
+    // The default unit of the focused field may follow the unit of `field`.
+    const focusedField = !isFocused(field) && getFields(source.getInputs()).find(isFocused);
+    if (focusedField) store.setState({ focusedField });
   }
 
   function blurField(field: FieldDefinition): void {
@@ -121,7 +130,8 @@ export function createFormStore(
 
   function focusField(field: FieldDefinition | undefined): void {
     const { focusedField, blurredFields } = store.getState();
-    if (field && isFocused(field) && !blurredFields[getStorageKey(field)]) return;
+    const isUnchanged = field ? isFocused(field) && !blurredFields[getStorageKey(field)] : !focusedField;
+    if (isUnchanged) return;
     if (focusedField) blurField(focusedField);
     store.setState({ focusedField: field ?? null });
     if (!field) return;
@@ -129,10 +139,7 @@ export function createFormStore(
     imposeSelection({ start: 0, end: getEntry(field).text.length });
   }
 
-  function focusEmptyField(): void {
-    const inputs = source.getInputs();
-    focusField(findEmptyField(inputs, getFields(inputs)));
-  }
+  const selectEmptyField: FocusSelector = (inputs) => findEmptyField(inputs, getFields(inputs));
 
   function advanceFocus(options: { skipsSecondary: boolean }): void {
     const { focusedField } = store.getState();
@@ -140,19 +147,19 @@ export function createFormStore(
     if (focusedField) focusField(findNextField(inputs, getFields(inputs), focusedField.name, options));
   }
 
-  function restartEditing(): void {
+  function restartEditing(selectField = selectEmptyField): void {
     store.setState(store.getInitialState());
-    focusEmptyField();
+    focusField(selectField(source.getInputs()));
   }
 
   return {
     ...store,
     source,
     focusField,
-    focusEmptyField,
     blurField,
     setUnit,
     setEntry,
+    focusEmptyField: () => focusField(selectEmptyField(source.getInputs())),
     focusNextField: () => advanceFocus({ skipsSecondary: false }),
     closeKeypad: () => focusField(undefined),
     pressKey(key) {
@@ -187,11 +194,11 @@ export function createFormStore(
     unlockSelection() {
       selectionLockedAt = -Infinity;
     },
-    changeLayout(patch) {
+    changeLayout(patch, selectField) {
       const { focusedField } = store.getState();
       if (focusedField) setUnit(focusedField);
       source.updateInputs(patch);
-      restartEditing();
+      restartEditing(selectField);
     },
     resetForm() {
       const restoreInputs = source.resetInputs();

@@ -2,9 +2,10 @@ import type Fraction from 'fraction.js';
 
 import { convertConcentration, requiresMolarMass } from '@/lib/quantity/convertConcentration';
 import { formatNumber, roundSignificant } from '@/lib/quantity/formatNumber';
-import { formatEnteredQuantity, formatQuantity, formatVolume } from '@/lib/quantity/formatQuantity';
+import { formatEnteredQuantity, formatQuantity } from '@/lib/quantity/formatQuantity';
 import { getUnitKind } from '@/lib/quantity/units';
 
+import { describeMinimum, isBelowMinimum } from '../pipetting';
 import type { SolvedDilution } from './evaluateDilution';
 
 export function formatFold(fold: Fraction): string {
@@ -32,9 +33,9 @@ export function describeWarning({
   finalStep: { transferUl, diluentUl },
   minimumUl,
 }: SolvedDilution): string | null {
-  const limit = `below your ${formatVolume(minimumUl).text} minimum`;
+  const limit = describeMinimum(minimumUl);
   if (transferUl.lt(minimumUl)) return `The stock volume is ${limit}`;
-  return diluentUl.gt(0) && diluentUl.lt(minimumUl) ? `The diluent volume is ${limit}` : null;
+  return isBelowMinimum(diluentUl, minimumUl) ? `The diluent volume is ${limit}` : null;
 }
 
 function describeConversion({
