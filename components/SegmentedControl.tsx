@@ -1,10 +1,14 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
+import { useIsLargeText, useViewport } from '@/hooks/useViewport';
 import type { OptionGroup } from '@/lib/form/optionGroup';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** More options than this take two rows in a narrow column or with large text. */
+const MAX_NARROW_OPTION_COUNT = 5;
 
 interface SegmentedControlProps<Value extends string> {
   group: Omit<OptionGroup<Value>, 'defaultValue'>;
@@ -19,11 +23,14 @@ export function SegmentedControl<Value extends string>({
   onSelect,
   className,
 }: SegmentedControlProps<Value>) {
+  const { width, isWide } = useViewport();
+  const isNarrow = useIsLargeText() || (isWide ? width / 2 : width) < 375;
+  const isWrapped = isNarrow && group.options.length > MAX_NARROW_OPTION_COUNT;
   return (
     <View
       role="radiogroup"
       aria-label={group.label}
-      className={clsx('flex-row rounded-[14px] bg-surface', className)}
+      className={clsx('flex-row rounded-[14px] bg-surface', isWrapped && 'flex-wrap', className)}
     >
       {group.options.map(({ value, label }) => (
         <Touchable
@@ -31,7 +38,7 @@ export function SegmentedControl<Value extends string>({
           role="radio"
           aria-checked={value === selectedValue}
           testID={`option-${group.name}-${value}`}
-          className="grow p-[3px]"
+          className={clsx('grow p-[3px]', isWrapped && 'basis-1/4')}
           onPress={() => value !== selectedValue && onSelect(value)}
         >
           <View

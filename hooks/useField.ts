@@ -1,5 +1,5 @@
 import { type FieldDefinition, getFieldEntry, getStorageKey } from '@/lib/form/field';
-import { type FieldReading, readFieldEntry } from '@/lib/form/readField';
+import { type FieldReading, readField, readFieldEntry } from '@/lib/form/readField';
 
 import { useFormSelector, useFormState } from './useForm';
 
@@ -11,6 +11,10 @@ export interface FieldState {
   isMissing: boolean;
   /** The cause of invalid text. It is withheld while the field is being edited. */
   errorMessage: string | null;
+}
+
+function getErrorMessage(reading: FieldReading, isBlurred: boolean | undefined): string | null {
+  return reading.status === 'invalid' && isBlurred !== false ? reading.message : null;
 }
 
 export function useField(field: FieldDefinition): FieldState {
@@ -26,6 +30,20 @@ export function useField(field: FieldDefinition): FieldState {
     reading,
     isFocused,
     isMissing: reading.status === 'empty' && !field.isOptional && isBlurred === true,
-    errorMessage: reading.status === 'invalid' && isBlurred !== false ? reading.message : null,
+    errorMessage: getErrorMessage(reading, isBlurred),
   };
+}
+
+/** Returns the first error of `fields` with its field's label, or null. */
+export function useFirstFieldError(
+  fields: readonly FieldDefinition[],
+): { label: string; message: string } | null {
+  const blurredFields = useFormState((state) => state.blurredFields);
+  return useFormSelector((inputs) => {
+    for (const field of fields) {
+      const message = getErrorMessage(readField(inputs, field), blurredFields[getStorageKey(field)]);
+      if (message) return { label: field.label, message };
+    }
+    return null;
+  });
 }

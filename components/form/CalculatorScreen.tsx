@@ -18,12 +18,24 @@ interface CalculatorScreenProps {
   modeControl?: ReactNode;
   /** Stays in view while the user types. */
   result: ReactNode;
+  /** A long result, such as a table. It follows the fields on a phone, and `result` on a wide screen. */
+  details?: ReactNode;
+  /** Further fields, which follow `details` on a phone. */
+  footer?: ReactNode;
   /** The fields. */
   children: ReactNode;
 }
 
 /** The frame of a tool: Reset, the result above the fields (beside them on a wide screen), and the keypad. */
-export function CalculatorScreen({ title, form, modeControl, result, children }: CalculatorScreenProps) {
+export function CalculatorScreen({
+  title,
+  form,
+  modeControl,
+  result,
+  details,
+  footer,
+  children,
+}: CalculatorScreenProps) {
   const { toasts } = useStores();
   const { isWide } = useViewport();
   const paddingBottom = useTabBarClearance();
@@ -43,11 +55,14 @@ export function CalculatorScreen({ title, form, modeControl, result, children }:
           <View className="flex-1 flex-row">
             <FormScrollView header={modeControl} pinned={!isWide && result}>
               {children}
+              {!isWide && details && <View className="pt-1">{details}</View>}
+              {footer}
             </FormScrollView>
             {isWide && (
               <ScrollView className="flex-1" keyboardShouldPersistTaps="always">
-                <View className="pr-4 pt-2" style={{ paddingBottom }}>
+                <View className="gap-2.5 pr-4 pt-2" style={{ paddingBottom }}>
                   {result}
+                  {details}
                 </View>
               </ScrollView>
             )}

@@ -1,20 +1,19 @@
 import { clsx } from 'clsx';
-import { createContext, type ReactNode, useContext, useEffect, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { FieldState } from '@/hooks/useField';
 import { useForm } from '@/hooks/useForm';
+import { useRevealedView } from '@/hooks/useRevealedView';
 import type { FieldDefinition } from '@/lib/form/field';
 
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 
-/** Receives the view of the focused field, so that a scrolling layout can keep it visible. */
-export const RevealFieldContext = createContext<((fieldView: View) => void) | null>(null);
-
 interface FieldFrameProps {
   field: FieldDefinition;
   state: FieldState;
+  showsError: boolean;
   children: ReactNode;
 }
 
@@ -22,16 +21,12 @@ interface FieldFrameProps {
 export function FieldFrame({
   field,
   state: { reading, isFocused, isMissing, errorMessage },
+  showsError,
   children,
 }: FieldFrameProps) {
   const form = useForm();
-  const revealField = useContext(RevealFieldContext);
-  const frameRef = useRef<View>(null);
   const isAmbiguous = reading.status === 'ambiguous';
-
-  useEffect(() => {
-    if (isFocused && frameRef.current) revealField?.(frameRef.current);
-  }, [isFocused, isAmbiguous, revealField]);
+  const frameRef = useRevealedView(isFocused, isAmbiguous);
 
   const restingBorder = isMissing || errorMessage ? 'border-dangerText' : 'border-border';
   return (
@@ -43,7 +38,7 @@ export function FieldFrame({
       )}
     >
       {children}
-      {errorMessage && (
+      {showsError && errorMessage && (
         <View className="px-3.5 pb-2.5">
           <Notice tone="error">{errorMessage}</Notice>
         </View>

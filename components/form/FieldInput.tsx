@@ -32,7 +32,11 @@ export function FieldInput({
   const [width, setWidth] = useState(Infinity);
   const maxFontSize = typography[variant].size * Math.min(useTextScale(), typography[variant].maxScale);
   const fontSize = fitFontSize(estimateWidthEm(text), width, MIN_FONT_SIZE, maxFontSize);
-  const placeholder = isMissing ? 'Required' : field.isOptional ? 'Optional' : undefined;
+  const placeholder = isMissing
+    ? 'Required'
+    : field.isOptional
+      ? (field.placeholder ?? 'Optional')
+      : undefined;
   const textStyle = useTextStyle(
     placeholder && text === '' ? { maxScale: 1.6 } : { variant, fontSize, isNumeric: true },
   );

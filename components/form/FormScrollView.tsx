@@ -1,10 +1,9 @@
 import { type ReactNode, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { useForm, useIsKeypadOpen } from '@/hooks/useForm';
+import { useIsKeypadOpen } from '@/hooks/useForm';
+import { RevealViewContext } from '@/hooks/useRevealedView';
 import { useTabBarClearance } from '@/hooks/useTabBar';
-
-import { RevealFieldContext } from './FieldFrame';
 
 const REVEAL_MARGIN = 8;
 
@@ -14,12 +13,13 @@ interface FormScrollViewProps {
   header?: ReactNode;
   /** Follows `header`, and stays at the top while the keypad is open. */
   pinned?: ReactNode;
+  /** The content must scroll clear of the tab bar while the keypad is closed. */
+  hasTabBar?: boolean;
   children: ReactNode;
 }
 
 /** Scrolls a form so that the focused field stays between the pinned content and the keypad. */
-export function FormScrollView({ header, pinned, children }: FormScrollViewProps) {
-  const form = useForm();
+export function FormScrollView({ header, pinned, hasTabBar = true, children }: FormScrollViewProps) {
   const isKeypadOpen = useIsKeypadOpen();
   const tabBarClearance = useTabBarClearance();
   const scrollRef = useRef<ScrollView>(null);
@@ -28,7 +28,7 @@ export function FormScrollView({ header, pinned, children }: FormScrollViewProps
   const metricsRef = useRef({ scrollOffset: 0, viewportHeight: 0, headerHeight: 0, pinnedHeight: 0 });
 
   const scrollToField = () => {
-    if (!bodyRef.current || !form.getState().focusedField) return;
+    if (!bodyRef.current) return;
     fieldRef.current?.measureLayout(bodyRef.current, (_left, top, _width, height) => {
       const { scrollOffset, viewportHeight, headerHeight, pinnedHeight } = metricsRef.current;
       const maxOffset = headerHeight + top;
@@ -41,6 +41,9 @@ export function FormScrollView({ header, pinned, children }: FormScrollViewProps
   const revealField = (fieldView: View) => {
     fieldRef.current = fieldView;
     scrollToField();
+    return () => {
+      if (fieldRef.current === fieldView) fieldRef.current = null;
+    };
   };
   const updateMetrics = (changes: Partial<ScrollMetrics>) => Object.assign(metricsRef.current, changes);
   const updateLayout = (changes: Partial<ScrollMetrics>) => {
@@ -52,7 +55,7 @@ export function FormScrollView({ header, pinned, children }: FormScrollViewProps
     <ScrollView
       ref={scrollRef}
       className="flex-1"
-      contentContainerStyle={{ paddingBottom: isKeypadOpen ? REVEAL_MARGIN : tabBarClearance }}
+      contentContainerStyle={{ paddingBottom: isKeypadOpen || !hasTabBar ? REVEAL_MARGIN : tabBarClearance }}
       keyboardShouldPersistTaps="always"
       stickyHeaderIndices={isKeypadOpen ? [1] : []}
       scrollEventThrottle={16}
@@ -74,7 +77,7 @@ export function FormScrollView({ header, pinned, children }: FormScrollViewProps
         </View>
       </View>
       <View ref={bodyRef} collapsable={false} className="gap-1.5 px-4">
-        <RevealFieldContext value={revealField}>{children}</RevealFieldContext>
+        <RevealViewContext value={revealField}>{children}</RevealViewContext>
       </View>
     </ScrollView>
   );

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { useForm, useFormSelector } from '@/hooks/useForm';
 import { getSelectedOption, type OptionGroup } from '@/lib/form/optionGroup';
+import type { FocusSelector } from '@/stores/form/formStore';
 
 import { SegmentedControl } from '../SegmentedControl';
 import { Text } from '../Text';
@@ -9,10 +10,12 @@ import { Text } from '../Text';
 interface OptionControlProps {
   group: OptionGroup<string>;
   showsLabel?: boolean;
+  /** Chooses the field to focus after a change. See `FormStore.changeLayout`. */
+  selectField?: FocusSelector;
 }
 
 /** A segmented control bound to one option group of the form. */
-export function OptionControl({ group, showsLabel = false }: OptionControlProps) {
+export function OptionControl({ group, showsLabel = false, selectField }: OptionControlProps) {
   const form = useForm();
   const selectedValue = useFormSelector((inputs) => getSelectedOption(inputs, group));
   return (
@@ -25,8 +28,8 @@ export function OptionControl({ group, showsLabel = false }: OptionControlProps)
       <SegmentedControl
         group={group}
         selectedValue={selectedValue}
-        onSelect={(value) => form.changeLayout({ [group.name]: value })}
-        className="grow"
+        onSelect={(value) => form.changeLayout({ [group.name]: value }, selectField)}
+        className="shrink grow"
       />
     </View>
   );

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { Pressable, View } from 'react-native';
 
 import { useField } from '@/hooks/useField';
@@ -12,8 +13,10 @@ import { UnitPicker } from './UnitPicker';
 
 interface QuantityFieldProps {
   field: FieldDefinition;
-  /** Puts the label above the input, so that two or three fields fit in a row. */
+  /** Puts the label above the input, so that two fields fit in a row. */
   isCompact?: boolean;
+  /** A compact field a third of a phone wide. It has no room for its error, which the screen must show. */
+  isNarrow?: boolean;
 }
 
 function FieldLabel({ field, isCompact }: QuantityFieldProps) {
@@ -35,14 +38,20 @@ function FieldLabel({ field, isCompact }: QuantityFieldProps) {
 }
 
 /** A number and its unit, entered on the app's keypad. */
-export function QuantityField({ field, isCompact = false }: QuantityFieldProps) {
+export function QuantityField({ field, isNarrow = false, isCompact = isNarrow }: QuantityFieldProps) {
   const state = useField(field);
   const isStacked = useIsLargeText() || isCompact;
   const label = <FieldLabel field={field} isCompact={isCompact} />;
   return (
-    <FieldFrame field={field} state={state}>
-      {isStacked && <View className="-mb-2 px-3.5 pt-2">{label}</View>}
-      <View className={`flex-row items-center pl-3.5 pr-1.5 ${isCompact ? 'gap-1' : 'gap-3 py-1.5'}`}>
+    <FieldFrame field={field} state={state} showsError={!isNarrow}>
+      {isStacked && <View className={clsx('-mb-2 pt-2', isNarrow ? 'pl-2.5' : 'px-3.5')}>{label}</View>}
+      <View
+        className={clsx(
+          'flex-row items-center pr-1.5',
+          isNarrow ? 'pl-2.5' : 'pl-3.5',
+          isCompact ? 'gap-1' : 'gap-3 py-1.5',
+        )}
+      >
         {!isStacked && label}
         <FieldInput
           field={field}

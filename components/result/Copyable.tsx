@@ -8,6 +8,8 @@ import { Pill } from '../Pill';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
+export const BLANK_VALUE = '—';
+
 export interface ResultValue {
   /** The test ID is `result-<name>`. */
   name: string;

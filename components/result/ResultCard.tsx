@@ -26,9 +26,10 @@ export function ResultCard({ summary, caption, warning, children }: ResultCardPr
       <View aria-live="polite" className="px-4" style={{ minHeight }}>
         <GradientFill gradient="result" />
         <View className="grow justify-center pb-1 pt-3">{summary}</View>
-        <View className="min-h-[46px] flex-row items-center gap-2 border-t border-text/25 py-1">
+        <View className="min-h-[52px] flex-row items-center gap-2 border-t border-text/25 py-1">
           {warning && <Icon name="warning" size={18} color="warning" />}
           <Text
+            role={warning ? 'alert' : undefined}
             variant={warning ? 'captionStrong' : 'caption'}
             maxScale={isCollapsed ? SUMMARY_MAX_SCALE : undefined}
             className="flex-1"

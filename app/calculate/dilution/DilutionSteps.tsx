@@ -2,7 +2,10 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import { type InstructionPart, TubeStep } from '@/components/result/TubeStep';
+import { CopyablePill, CopyableText } from '@/components/result/Copyable';
+import { InstructionPart } from '@/components/result/InstructionPart';
+import { TubeStep } from '@/components/result/TubeStep';
+import { useViewport } from '@/hooks/useViewport';
 import { formatFold, isBroughtToVolume, listNotes } from '@/lib/calculators/dilution/describeDilution';
 import type { SolvedDilution } from '@/lib/calculators/dilution/evaluateDilution';
 import type { DilutionStep } from '@/lib/calculators/dilution/planIntermediates';
@@ -13,31 +16,40 @@ function StepRow({ dilution, step, index }: { dilution: SolvedDilution; step: Di
   const isPlan = intermediates.length > 0;
   const namePrefix = isPlan ? `plan-${index}` : 'direct';
   const title = step === finalStep ? 'Final' : `Intermediate ${index + 1}`;
-  const transfer: InstructionPart = {
-    name: `${namePrefix}-transferVolume`,
-    label: `${title} transfer`,
-    value: formatVolume(step.transferUl),
-    suffix: index === 0 ? 'stock' : `of tube ${index}`,
-  };
-  const diluent: InstructionPart = {
-    name: `${namePrefix}-diluentVolume`,
-    label: `${title} diluent`,
-    value: formatVolume(step.diluentUl),
-    ...(step === finalStep && isBroughtToVolume(dilution)
+  const variant = useViewport().width < 380 ? 'heading' : 'headline';
+  const diluentWords =
+    step === finalStep && isBroughtToVolume(dilution)
       ? { prefix: 'and bring to' }
-      : { prefix: '+', suffix: 'diluent' }),
-  };
+      : { prefix: '+', suffix: 'diluent' };
   return (
     <TubeStep
       title={`${isPlan ? title : 'One step'} · ${formatFold(step.fold)}`}
       strength={0.9 / (index + 1) ** 1.5}
-      concentration={{
-        name: `${namePrefix}-concentration`,
-        label: `${title} concentration`,
-        value: formatQuantity({ value: step.concentration, unit: terms.c2.unit }),
-      }}
-      parts={[transfer, diluent]}
-    />
+      concentration={
+        <CopyablePill
+          name={`${namePrefix}-concentration`}
+          label={`${title} concentration`}
+          value={formatQuantity({ value: step.concentration, unit: terms.c2.unit })}
+        />
+      }
+    >
+      <InstructionPart suffix={index === 0 ? 'stock' : `of tube ${index}`}>
+        <CopyableText
+          name={`${namePrefix}-transferVolume`}
+          label={`${title} transfer`}
+          value={formatVolume(step.transferUl)}
+          variant={variant}
+        />
+      </InstructionPart>
+      <InstructionPart {...diluentWords}>
+        <CopyableText
+          name={`${namePrefix}-diluentVolume`}
+          label={`${title} diluent`}
+          value={formatVolume(step.diluentUl)}
+          variant={variant}
+        />
+      </InstructionPart>
+    </TubeStep>
   );
 }
 
