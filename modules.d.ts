@@ -12,6 +12,11 @@ declare module '*.wav' {
   export default assetId;
 }
 
+declare module '*.wasm' {
+  const assetUrl: string;
+  export default assetUrl;
+}
+
 // The package's own declaration file for this entry point is empty.
 declare module 'nativewind/preset' {
   const preset: Partial<import('tailwindcss').Config>;

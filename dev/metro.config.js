@@ -4,5 +4,6 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.join(__dirname, '..')];
+config.resolver.assetExts.push('wasm');
 
 module.exports = withNativeWind(config, require('../nativewind.config'));

@@ -28,6 +28,8 @@ export const runSchema = v.pipe(
     state: runStateSchema,
     stepLog: v.array(stepLogEntrySchema),
     notes: v.array(noteSchema),
+    /** How often each step's timer was started, by step index. */
+    timerStartCounts: v.optional(v.record(v.string(), wholeNumberSchema)),
     /** The lock-screen and voice events that `stepLog` already includes. */
     appliedEventIds: v.array(v.string()),
   }),

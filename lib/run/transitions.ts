@@ -1,7 +1,7 @@
 import type { Protocol } from '@/lib/protocol/protocol';
 import { toTimestamp } from '@/lib/time/timestamp';
 
-import { findActiveRun, type Run, type StepEvent } from './run';
+import { findActiveRun, type Note, type Run, type StepEvent } from './run';
 
 export function createRun(
   id: string,
@@ -40,6 +40,26 @@ export function applyStepEvent(run: Run, event: StepEvent): Run {
     ...enterStep(run, event.stepIndex, event.timestamp),
     appliedEventIds: [...run.appliedEventIds, event.id],
   };
+}
+
+export function hasNote({ notes }: Run, noteId: string): boolean {
+  return notes.some(({ id }) => id === noteId);
+}
+
+/** Returns `run` itself if the text is blank or a note has the same `id`. */
+export function addNote(run: Run, { id, stepIndex, text, createdAt }: Note): Run {
+  const trimmedText = text.trim();
+  if (trimmedText === '' || hasNote(run, id)) return run;
+  return { ...run, notes: [...run.notes, { id, stepIndex, text: trimmedText, createdAt }] };
+}
+
+export function getTimerStartCount(run: Run, stepIndex: number): number {
+  return run.timerStartCounts?.[stepIndex] ?? 0;
+}
+
+export function recordTimerStart(run: Run, stepIndex: number): Run {
+  const startCount = getTimerStartCount(run, stepIndex) + 1;
+  return { ...run, timerStartCounts: { ...run.timerStartCounts, [stepIndex]: startCount } };
 }
 
 export function endRun(run: Run, state: 'finished' | 'abandoned', now: number): Run {

@@ -1,6 +1,13 @@
 import type { Protocol } from '@/lib/protocol/protocol';
 import { findActiveRun, type Run, runSchema } from '@/lib/run/run';
-import { abandonOlderRuns, applyStepEvent, createRun, endRun, enterStep } from '@/lib/run/transitions';
+import {
+  abandonOlderRuns,
+  applyStepEvent,
+  createRun,
+  endRun,
+  enterStep,
+  recordTimerStart,
+} from '@/lib/run/transitions';
 
 import { type Collection, persistCollection } from '../persistence/persistCollection';
 import type { FeatureContext } from '../storeContext';
@@ -12,6 +19,7 @@ export interface RunStore extends Collection<Run> {
   /** Moves forward or back by one step. Does nothing past either end. */
   moveStep(offset: 1 | -1): void;
   jumpToStep(stepIndex: number): void;
+  recordTimerStart(stepIndex: number): void;
   endActiveRun(state: 'finished' | 'abandoned'): void;
   /** Applies the queued lock-screen and voice events. Every other action does this first. */
   applyPendingEvents(): void;
@@ -55,6 +63,7 @@ export function createRunStore(context: FeatureContext): RunStore {
     },
     moveStep: (offset) => updateActiveRun((run, now) => enterStep(run, run.currentStep + offset, now)),
     jumpToStep: (stepIndex) => updateActiveRun((run, now) => enterStep(run, stepIndex, now)),
+    recordTimerStart: (stepIndex) => updateActiveRun((run) => recordTimerStart(run, stepIndex)),
     applyPendingEvents: () => updateActiveRun((run) => run),
   };
 }

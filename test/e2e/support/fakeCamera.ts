@@ -52,8 +52,8 @@ export function renderCodes(texts) {
  */
 export const test = base.extend({
   cameraVideoPath: [
-    async ({}, runWorker) => {
-      const directory = await mkdtemp(path.join(tmpdir(), 'meniscus-camera-'));
+    async ({ browserName }, runWorker) => {
+      const directory = await mkdtemp(path.join(tmpdir(), `meniscus-${browserName}-camera-`));
       await runWorker(path.join(directory, 'camera.y4m'));
       await rm(directory, { recursive: true });
     },

@@ -1,0 +1,18 @@
+import { View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+
+export function NoteCard({ text, time }: { text: string; time: string }) {
+  return (
+    <View className="gap-1 rounded-xl bg-surfaceRaised px-3 py-2.5">
+      <View className="flex-row items-center gap-1.5">
+        <Icon name="create-outline" size={15} color="warning" />
+        <Text variant="captionStrong" color="warning">
+          {time}
+        </Text>
+      </View>
+      <Text selectable>{text}</Text>
+    </View>
+  );
+}

@@ -1,0 +1,108 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { SectionLabel } from '@/components/SectionLabel';
+import { StatusBarScrim } from '@/components/StatusBarScrim';
+import { TabHeader } from '@/components/TabHeader';
+import { useProtocolDataStatus, useRunsWhileFocused } from '@/hooks/useRuns';
+import { useStores } from '@/hooks/useStores';
+import { useTabBarClearance } from '@/hooks/useTabBar';
+import { useTimeLabels } from '@/hooks/useTimeLabels';
+import type { Protocol } from '@/lib/protocol/protocol';
+import { findActiveRun } from '@/lib/run/run';
+
+import { NO_SCROLL_ANCHORING } from '../ActionList';
+import { DeleteProtocolDialog } from '../DeleteProtocolDialog';
+import { LoadingIndicator } from '../LoadingIndicator';
+import type { ProtocolsScreenProps } from '../routes';
+import { ActiveRunCard } from './ActiveRunCard';
+import { NoProtocols } from './NoProtocols';
+import { ProtocolRow } from './ProtocolRow';
+
+function sortNewestFirst(protocols: readonly Protocol[]): Protocol[] {
+  return [...protocols]
+    .reverse()
+    .sort((first, second) => Date.parse(second.importedAt) - Date.parse(first.importedAt));
+}
+
+export function ProtocolsScreen({ navigation }: ProtocolsScreenProps<'protocols'>) {
+  const status = useProtocolDataStatus();
+  const records = useStore(useStores().protocols, (state) => state.records);
+  const runs = useRunsWhileFocused();
+  const { formatRelativeDate } = useTimeLabels();
+  const paddingBottom = useTabBarClearance();
+  const [protocolToDelete, setProtocolToDelete] = useState<Protocol | null>(null);
+  const listRef = useRef<FlashListRef<Protocol>>(null);
+
+  const protocols = status === 'loading' ? [] : sortNewestFirst(records);
+  const activeRun = findActiveRun(runs);
+  const lastRunTimes = new Map(runs.map(({ protocolId, startedAt }) => [protocolId, startedAt]));
+  const openScanner = () => navigation.navigate('scanner');
+  const openProtocol = ({ id }: Protocol) => navigation.navigate('detail', { protocolId: id });
+
+  const latestImportTime = protocols[0]?.importedAt;
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [latestImportTime]);
+
+  return (
+    <View className="flex-1 bg-background">
+      <FlashList
+        ref={listRef}
+        data={protocols}
+        keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        contentContainerStyle={{ paddingBottom }}
+        renderItem={({ item }) => {
+          const lastRunTime = lastRunTimes.get(item.id);
+          return (
+            <ProtocolRow
+              protocol={item}
+              lastRunDate={lastRunTime && formatRelativeDate(lastRunTime)}
+              onOpen={openProtocol}
+              onDelete={setProtocolToDelete}
+            />
+          );
+        }}
+        ListHeaderComponent={
+          <>
+            <TabHeader
+              overline={protocols.length > 0 ? `${protocols.length} on this phone` : 'One step at a time'}
+              title="Protocols"
+              action={
+                protocols.length > 0 && (
+                  <Button
+                    label="Scan"
+                    icon="scan"
+                    variant="inverted"
+                    size="small"
+                    maxScale={1.4}
+                    onPress={openScanner}
+                  />
+                )
+              }
+            />
+            <View className="gap-3 px-4 pb-2">
+              {status === 'unreadable' && (
+                <Notice tone="warning">
+                  Some saved protocols or runs couldn’t be read. Meniscus tries again each time you open it.
+                </Notice>
+              )}
+              {activeRun && <ActiveRunCard run={activeRun} onResume={() => navigation.navigate('run')} />}
+              {protocols.length > 0 && <SectionLabel>Newest first</SectionLabel>}
+            </View>
+          </>
+        }
+        ListEmptyComponent={
+          status === 'loading' ? <LoadingIndicator /> : <NoProtocols onScan={openScanner} />
+        }
+      />
+      <StatusBarScrim />
+      {protocolToDelete && (
+        <DeleteProtocolDialog protocol={protocolToDelete} onClose={() => setProtocolToDelete(null)} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,84 @@
+import { useEffect, useRef, useState } from 'react';
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { GradientFill } from '@/components/GradientFill';
+import { Pill } from '@/components/Pill';
+import { useStores } from '@/hooks/useStores';
+import { useIsLargeText, useViewport } from '@/hooks/useViewport';
+import { formatCount } from '@/lib/formatCount';
+import type { Step } from '@/lib/protocol/protocol';
+import { fitStepText } from '@/lib/run/fitStepText';
+import { findUnsavedDraft } from '@/lib/run/noteDraft';
+import type { Run } from '@/lib/run/run';
+import { getTimerStartCount } from '@/lib/run/transitions';
+
+import { StepText } from '../StepText';
+import { STEP_TIMER_HEIGHT, StepTimer } from './StepTimer';
+
+const TEXT_PADDING = 20;
+const NOTE_ROW_HEIGHT = 40;
+const CONTENT_STYLE = { padding: TEXT_PADDING };
+
+/** The step's text, as large as its area allows, with its note count above and its timer below. */
+export function CurrentStep({ run, step }: { run: Run; step: Step }) {
+  const { width, isWide } = useViewport();
+  const isLargeText = useIsLargeText();
+  const hasDraft = useStore(
+    useStores().noteDrafts,
+    ({ records }) => findUnsavedDraft(records, run) !== undefined,
+  );
+  // The measured area includes the rows that come and go, so that a step change needs no second layout.
+  const [areaHeight, setAreaHeight] = useState(0);
+  const scrollRef = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    AccessibilityInfo.announceForAccessibility(`Step ${step.index + 1}. ${step.text}`);
+  }, [step]);
+
+  const noteCount = run.notes.filter(({ stepIndex }) => stepIndex === step.index).length;
+  const hasNoteRow = noteCount > 0 || hasDraft;
+  const rowHeight = (hasNoteRow ? NOTE_ROW_HEIGHT : 0) + (step.durationSec === null ? 0 : STEP_TIMER_HEIGHT);
+  const fontSize = fitStepText(step.text, {
+    width: width - 2 * TEXT_PADDING,
+    height: areaHeight - rowHeight - 2 * TEXT_PADDING,
+    minSize: isLargeText ? 34 : 28,
+    maxSize: isWide ? 80 : 48,
+  });
+
+  return (
+    <View className="flex-1" onLayout={({ nativeEvent }) => setAreaHeight(nativeEvent.layout.height)}>
+      {hasNoteRow && (
+        <View className="flex-row items-end gap-2 px-4" style={{ minHeight: NOTE_ROW_HEIGHT }}>
+          {noteCount > 0 && (
+            <Pill icon="create-outline" color="warning" label={formatCount(noteCount, 'note')} />
+          )}
+          {hasDraft && <Pill icon="ellipsis-horizontal" label="Unsaved note" />}
+        </View>
+      )}
+      <View className="flex-1">
+        <ScrollView
+          ref={scrollRef}
+          persistentScrollbar
+          indicatorStyle="white"
+          contentContainerStyle={CONTENT_STYLE}
+        >
+          <StepText testID="step-text" text={step.text} variant="display" fontSize={fontSize} />
+        </ScrollView>
+        <View className="pointer-events-none absolute inset-x-0 bottom-0" style={{ height: TEXT_PADDING }}>
+          <GradientFill gradient="fade" direction="vertical" />
+        </View>
+      </View>
+      {step.durationSec !== null && (
+        <StepTimer
+          runId={run.id}
+          stepIndex={step.index}
+          label={step.timerLabel ?? `Step ${step.index + 1}`}
+          durationSec={step.durationSec}
+          startCount={getTimerStartCount(run, step.index)}
+        />
+      )}
+    </View>
+  );
+}

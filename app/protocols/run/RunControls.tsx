@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+
+import { Button, type ButtonProps } from '@/components/Button';
+import { useBounceGuard } from '@/hooks/useBounceGuard';
+import { useStores } from '@/hooks/useStores';
+import { useViewport } from '@/hooks/useViewport';
+import type { Step } from '@/lib/protocol/protocol';
+
+import { ReadAloudButton } from './ReadAloudButton';
+
+const SHORT_VIEWPORT_HEIGHT = 700;
+const TOOL_BUTTON = { variant: 'secondary', size: 'large', maxScale: 1.15, className: 'flex-1' } as const;
+
+/** Takes the position of Next, so a bounced tap on Next must not reach it. */
+function FinishButton(props: Omit<ButtonProps, 'label'>) {
+  return (
+    <Button
+      label="Finish"
+      icon="checkmark-circle"
+      variant="inverted"
+      disabled={useBounceGuard()}
+      {...props}
+    />
+  );
+}
+
+interface RunControlsProps {
+  step: Step;
+  isLastStep: boolean;
+  onOpenNote(): void;
+  onFinish(): void;
+}
+
+export function RunControls({ step, isLastStep, onOpenNote, onFinish }: RunControlsProps) {
+  const { runs } = useStores();
+  const isShort = useViewport().height < SHORT_VIEWPORT_HEIGHT;
+  const mainButton = { size: isShort ? 'large' : 'huge', maxScale: 1.35 } as const;
+  const rowClassName = isShort ? 'flex-row gap-2 px-4 pt-2' : 'flex-row gap-3 px-4 pt-3';
+  return (
+    <>
+      <View className={rowClassName}>
+        <ReadAloudButton {...TOOL_BUTTON} step={step} />
+        <Button {...TOOL_BUTTON} label="Note" icon="create-outline" onPress={onOpenNote} />
+      </View>
+      <View className={rowClassName}>
+        <Button
+          {...mainButton}
+          label="Back"
+          icon="chevron-back"
+          variant="secondary"
+          className={step.index === 0 ? 'flex-[2] opacity-60' : 'flex-[2]'}
+          onPress={() => runs.moveStep(-1)}
+        />
+        {isLastStep ? (
+          <FinishButton {...mainButton} className="flex-[3]" onPress={onFinish} />
+        ) : (
+          <Button
+            {...mainButton}
+            label="Next"
+            trailingIcon="chevron-forward"
+            className="flex-[3]"
+            onPress={() => runs.moveStep(1)}
+          />
+        )}
+      </View>
+    </>
+  );
+}
