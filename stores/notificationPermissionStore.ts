@@ -16,20 +16,24 @@ export function createNotificationPermissionStore(
   notifications: NotificationService,
 ): NotificationPermissionStore {
   const store = createStore<{ status: PermissionStatus }>(() => ({ status: 'undetermined' }));
-  let isRequestPending = false;
+  let isRequested = false;
+  let hasPrompted = false;
 
   const refreshPermission = createReconciler('notification permission', async () => {
-    const status = await notifications.getPermission();
-    const shouldPrompt = isRequestPending && status === 'undetermined';
-    isRequestPending = false;
-    store.setState({ status: shouldPrompt ? await notifications.requestPermission() : status });
+    let status = await notifications.getPermission();
+    if (isRequested && !hasPrompted && status === 'undetermined') {
+      status = await notifications.requestPermission();
+      hasPrompted = true;
+    }
+    // Android allows a second prompt after a refusal. That one waits for the next launch.
+    store.setState({ status: hasPrompted && status === 'undetermined' ? 'denied' : status });
   });
 
   return {
     ...store,
     refreshPermission,
     requestPermission() {
-      isRequestPending = true;
+      isRequested = true;
       return refreshPermission();
     },
   };

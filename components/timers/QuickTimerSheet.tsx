@@ -3,19 +3,21 @@ import { useState } from 'react';
 import { useDeferredClose } from '@/hooks/useDeferredClose';
 import { useStores } from '@/hooks/useStores';
 import { usePresets } from '@/hooks/useTimers';
-import { useIsLargeText } from '@/hooks/useViewport';
 import { createPresetRequest, type QuickPreset } from '@/lib/timer/preset';
 
 import { EmptyState } from '../EmptyState';
 import { Grid } from '../Grid';
 import { Sheet } from '../overlay/Sheet';
-import { PresetTile } from './PresetTile';
+import { PresetTile, usePresetColumnCount } from './PresetTile';
+
+/** A sheet is narrower than a tablet's viewport. */
+const MAX_COLUMN_COUNT = 3;
 
 /** Starts one preset and closes. */
 export function QuickTimerSheet({ onClose }: { onClose(): void }) {
   const { timers } = useStores();
   const presets = usePresets();
-  const columnCount = useIsLargeText() ? 2 : 3;
+  const columnCount = usePresetColumnCount(presets, MAX_COLUMN_COUNT);
   const [hasStarted, setHasStarted] = useState(false);
   useDeferredClose(hasStarted, onClose);
   const startPreset = (preset: QuickPreset) => {

@@ -5,7 +5,8 @@ import { useServices } from '@/hooks/useServices';
 import { useIsLargeText } from '@/hooks/useViewport';
 import { estimateWidthEm, fitFontSize } from '@/lib/fitFontSize';
 import { formatCountdown } from '@/lib/time/duration';
-import { formatElapsedTime, formatEndTime, getTimerColor } from '@/lib/timer/describeTimer';
+import { getTimerColor } from '@/lib/timer/color';
+import { formatElapsedTime, formatEndTime } from '@/lib/timer/formatTimes';
 import { getEndTime, getRemainingSec, type Timer } from '@/lib/timer/timer';
 
 import { ProgressBar } from '../ProgressBar';
@@ -14,10 +15,11 @@ import { Countdown } from './Countdown';
 
 const MINUTE_MS = 60_000;
 const MIN_FONT_SIZE = 20;
+const MAX_INLINE_LABEL_LENGTH = 28;
 /** The digits are fitted to a fixed box, so that a longer time neither rewraps the name nor moves the buttons. */
 const DIGIT_BOXES = {
   inline: { width: 156, height: 48, maxFontSize: 40 },
-  stacked: { width: 280, height: 62, maxFontSize: 52 },
+  stacked: { width: 256, height: 62, maxFontSize: 52 },
 };
 
 function FittedCountdown({ timer, isStacked }: { timer: Timer; isStacked: boolean }) {
@@ -28,7 +30,12 @@ function FittedCountdown({ timer, isStacked }: { timer: Timer; isStacked: boolea
   });
   return (
     <View className={isStacked ? 'justify-center' : 'items-end justify-center'} style={{ width, height }}>
-      <Countdown timer={timer} fontSize={fontSize} color={timer.state === 'paused' ? 'textMuted' : 'text'} />
+      <Countdown
+        timer={timer}
+        variant="display"
+        fontSize={fontSize}
+        color={timer.state === 'paused' ? 'textMuted' : 'text'}
+      />
     </View>
   );
 }
@@ -52,7 +59,7 @@ function RemainingBar({ timer }: { timer: Timer }) {
 
 /** A timer's name, end time, digits and progress. */
 export function TimerReadout({ timer }: { timer: Timer }) {
-  const isStacked = useIsLargeText();
+  const isStacked = useIsLargeText() || timer.label.length > MAX_INLINE_LABEL_LENGTH;
   return (
     <>
       <View className={isStacked ? undefined : 'flex-row items-center'}>

@@ -14,6 +14,8 @@ export const presetSchema = v.object({
 
 export type QuickPreset = v.InferOutput<typeof presetSchema>;
 
+export type PresetDraft = Pick<QuickPreset, 'name' | 'durationSec'>;
+
 export const DEFAULT_PRESETS: readonly QuickPreset[] = [
   { id: 'default-spin', name: 'Spin', durationSec: 60, order: 0, colorIndex: 0 },
   { id: 'default-wash', name: 'Wash', durationSec: 300, order: 1, colorIndex: 1 },
@@ -24,6 +26,10 @@ export function sortPresets(presets: readonly QuickPreset[]): QuickPreset[] {
   return [...presets].sort((first, second) => first.order - second.order);
 }
 
-export function createPresetRequest({ name, durationSec, colorIndex }: QuickPreset): TimerRequest {
+export function createPresetRequest({
+  name,
+  durationSec,
+  colorIndex,
+}: Omit<QuickPreset, 'id' | 'order'>): TimerRequest {
   return { label: name, durationSec, colorIndex };
 }

@@ -1,5 +1,5 @@
 import { createUniqueName } from '@/lib/createUniqueName';
-import { type Timer, type TimerRequest, timerSchema } from '@/lib/timer/timer';
+import { isActiveTimer, type Timer, type TimerRequest, timerSchema } from '@/lib/timer/timer';
 import * as transitions from '@/lib/timer/transitions';
 
 import { type Collection, persistCollection } from '../persistence/persistCollection';
@@ -7,6 +7,8 @@ import type { FeatureContext } from '../storeContext';
 
 /** An identical request within this time is a bounced tap. */
 const DEBOUNCE_MS = 500;
+/** A cancelled record is deleted after this time, which outlasts its Undo toast. */
+const CANCELLED_RETENTION_MS = 10_000;
 
 export interface TimerStore extends Collection<Timer> {
   /** Returns the new timer, or null if the request repeats the previous one within the debounce time. */
@@ -19,9 +21,9 @@ export interface TimerStore extends Collection<Timer> {
   cancelTimer(timerId: string): void;
   /** Removes a timer that is done. */
   dismissTimer(timerId: string): void;
+  /** Marks every running timer that has reached its end as done, and returns those timers. */
+  expireTimers(): Timer[];
 }
-
-const isListed = ({ state }: Timer) => state !== 'cancelled';
 
 export function createTimerStore(context: FeatureContext): TimerStore {
   const { clock, ids } = context.services;
@@ -31,7 +33,7 @@ export function createTimerStore(context: FeatureContext): TimerStore {
       label: 'timers',
       schema: timerSchema,
       getId: ({ id }) => id,
-      normalizeRecords: (timers) => timers.filter(isListed),
+      normalizeRecords: (timers) => timers.filter(isActiveTimer),
     },
     context,
   );
@@ -46,6 +48,24 @@ export function createTimerStore(context: FeatureContext): TimerStore {
     return nextTimer;
   }
 
+  function createUniqueLabel(label: string): string {
+    const activeTimers = collection.getState().records.filter(isActiveTimer);
+    return createUniqueName(
+      label,
+      activeTimers.map((timer) => timer.label),
+    );
+  }
+
+  /** Another timer may have taken the label since the cancellation. */
+  const restoreTimer: transitions.TimerTransition = (timer, now) =>
+    isActiveTimer(timer)
+      ? timer
+      : transitions.restoreTimer({ ...timer, label: createUniqueLabel(timer.label) }, now);
+
+  function removeTimer(predicate: (timer: Timer) => boolean): void {
+    if (collection.getState().records.some(predicate)) collection.removeRecords(predicate);
+  }
+
   return {
     ...collection,
     startTimer(request) {
@@ -53,13 +73,9 @@ export function createTimerStore(context: FeatureContext): TimerStore {
       if (start.requestKey === lastStart.requestKey && Math.abs(start.time - lastStart.time) < DEBOUNCE_MS)
         return null;
       lastStart = start;
-      const takenLabels = collection
-        .getState()
-        .records.filter(isListed)
-        .map(({ label }) => label);
       const timer = transitions.createTimer(
         ids.createId(),
-        { ...request, label: createUniqueName(request.label, takenLabels) },
+        { ...request, label: createUniqueLabel(request.label) },
         start.time,
       );
       collection.saveRecord(timer);
@@ -72,10 +88,18 @@ export function createTimerStore(context: FeatureContext): TimerStore {
     cancelTimer(timerId) {
       const timer = applyTransition(timerId, transitions.cancelTimer);
       if (!timer) return;
-      const action = { label: 'Undo', onPress: () => applyTransition(timerId, transitions.restoreTimer) };
+      const action = { label: 'Undo', onPress: () => applyTransition(timerId, restoreTimer) };
       context.toasts.showToast({ message: `${timer.label} cancelled`, tone: 'info', action });
+      clock.setTimeout(() => removeTimer((record) => record === timer), CANCELLED_RETENTION_MS);
     },
-    dismissTimer: (timerId) =>
-      collection.removeRecords(({ id, state }) => id === timerId && state === 'done'),
+    dismissTimer: (timerId) => removeTimer(({ id, state }) => id === timerId && state === 'done'),
+    expireTimers() {
+      const now = clock.getTime();
+      const previousRecords = collection.getState().records;
+      const records = previousRecords.map((timer) => transitions.expireTimer(timer, now));
+      const expiredTimers = records.filter((timer, index) => timer !== previousRecords[index]);
+      if (expiredTimers.length > 0) collection.setState({ records });
+      return expiredTimers;
+    },
   };
 }
