@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ToastHost } from '@/components/overlay/ToastHost';
+import { AlarmBannerHost } from '@/components/timers/AlarmBanner';
 import { ViewportProvider } from '@/components/ViewportProvider';
 import { ServicesContext } from '@/hooks/useServices';
 import { useStartup } from '@/hooks/useStartup';
@@ -39,7 +40,9 @@ export function App({ services, onReady }: AppProps) {
                   <ErrorBoundary key={resetCount}>
                     <RootNavigator />
                   </ErrorBoundary>
-                  <ToastHost />
+                  <AlarmBannerHost>
+                    <ToastHost />
+                  </AlarmBannerHost>
                 </>
               )}
             </ViewportProvider>

@@ -5,7 +5,9 @@ import { createStore } from 'zustand';
 
 import { OverlayHost } from '@/components/overlay/Overlay';
 import { TabBar, TabButton } from '@/components/TabBar';
+import { AlarmSheet } from '@/components/timers/AlarmSheet';
 import { TabBarContext } from '@/hooks/useTabBar';
+import { useTimerCount } from '@/hooks/useTimers';
 import { colors } from '@/lib/theme';
 
 import { CalculateStack } from '../calculate/CalculateStack';
@@ -31,6 +33,9 @@ const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 function RootTabBar({ state, navigation }: BottomTabBarProps) {
+  const runningCount = useTimerCount('running');
+  const timerBadge =
+    runningCount > 0 ? { count: runningCount, description: `${runningCount} running` } : undefined;
   const selectTab = (name: string, index: number) => {
     // On the active tab, this event returns its stack to the root screen.
     navigation.emit({ type: 'tabPress', target: state.routes[index]?.key, canPreventDefault: true });
@@ -45,6 +50,7 @@ function RootTabBar({ state, navigation }: BottomTabBarProps) {
           icon={icon}
           activeIcon={activeIcon}
           isActive={index === state.index}
+          badge={name === 'Timers' ? timerBadge : undefined}
           onPress={() => selectTab(name, index)}
         />
       ))}
@@ -66,6 +72,7 @@ export function RootNavigator() {
               <Tabs.Screen key={name} name={name} component={component} />
             ))}
           </Tabs.Navigator>
+          <AlarmSheet />
         </OverlayHost>
       </TabBarContext>
     </NavigationContainer>

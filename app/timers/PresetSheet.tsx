@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Keypad } from '@/components/form/Keypad';
+import { Dialog } from '@/components/overlay/Dialog';
+import { Sheet } from '@/components/overlay/Sheet';
+import { useDeferredClose } from '@/hooks/useDeferredClose';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import { FormContext, useForm, useIsKeypadOpen } from '@/hooks/useForm';
+import { useStores } from '@/hooks/useStores';
+import { selectColorIndex } from '@/lib/timer/color';
+import { createPresetRequest, type PresetDraft, type QuickPreset } from '@/lib/timer/preset';
+import { createPresetInputs, DURATION_FIELDS, MINUTES_FIELD, readPresetInputs } from '@/lib/timer/presetForm';
+
+import { DurationFields, NameField } from './PresetFields';
+import { PresetPosition } from './PresetPosition';
+
+const EMPTY_DRAFT: PresetDraft = { name: '', durationSec: 0 };
+const ACTION_PROPS = { className: 'flex-1', maxScale: 1.3 };
+
+function DurationKeypad() {
+  const form = useForm();
+  return useIsKeypadOpen() && <Keypad onDone={form.closeKeypad} />;
+}
+
+interface PresetSheetProps {
+  /** The preset to edit. Without one, the sheet saves a new preset or starts a one-off timer. */
+  preset?: QuickPreset;
+  onClose(): void;
+}
+
+export function PresetSheet({ preset, onClose }: PresetSheetProps) {
+  const { presets, timers } = useStores();
+  const initialInputs = createPresetInputs(preset ?? EMPTY_DRAFT);
+  const form = useDraftForm(DURATION_FIELDS, initialInputs, preset ? undefined : MINUTES_FIELD);
+  const [status, setStatus] = useState<'editing' | 'rejected' | 'accepted'>('editing');
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  useDeferredClose(status === 'accepted', onClose);
+
+  const submitDraft = (applyDraft: (draft: PresetDraft) => void) => {
+    if (status === 'accepted') return;
+    const reading = readPresetInputs(form.source.getInputs());
+    setStatus(reading.ok ? 'accepted' : 'rejected');
+    if (reading.ok) applyDraft(reading.draft);
+  };
+  const saveDraft = (draft: PresetDraft) =>
+    preset ? presets.updatePreset(preset.id, draft) : presets.addPreset(draft);
+  const startDraft = (draft: PresetDraft) => {
+    const colorIndex = selectColorIndex([...presets.getState().records, ...timers.getState().records]);
+    timers.startTimer(createPresetRequest({ ...draft, colorIndex }));
+  };
+  const deletePreset = ({ id }: QuickPreset) => {
+    setStatus('accepted');
+    presets.deletePreset(id);
+  };
+  const requestClose = () => {
+    const inputs = form.source.getInputs();
+    const hasChanges = Object.entries(initialInputs).some(([key, text]) => inputs[key] !== text);
+    if (hasChanges && status !== 'accepted') setIsConfirmingDiscard(true);
+    else onClose();
+  };
+
+  const footer = (
+    <FormContext value={form}>
+      <DurationKeypad />
+      <View className="flex-row gap-2 pt-1">
+        {preset ? (
+          <>
+            <Button
+              {...ACTION_PROPS}
+              label="Delete"
+              variant="destructive"
+              onPress={() => deletePreset(preset)}
+            />
+            <Button {...ACTION_PROPS} label="Save" onPress={() => submitDraft(saveDraft)} />
+          </>
+        ) : (
+          <>
+            <Button
+              {...ACTION_PROPS}
+              label="Save preset"
+              variant="secondary"
+              onPress={() => submitDraft(saveDraft)}
+            />
+            <Button {...ACTION_PROPS} label="Start" icon="play" onPress={() => submitDraft(startDraft)} />
+          </>
+        )}
+      </View>
+    </FormContext>
+  );
+  return (
+    <>
+      <Sheet title={preset ? 'Edit quick timer' : 'New timer'} footer={footer} onClose={requestClose}>
+        <FormContext value={form}>
+          <NameField />
+          <DurationFields isRequired={status === 'rejected'} />
+          {preset && <PresetPosition presetId={preset.id} />}
+        </FormContext>
+      </Sheet>
+      {isConfirmingDiscard && (
+        <Dialog
+          title="Discard changes?"
+          message="The name and duration that you typed have not been saved."
+          actions={[{ label: 'Discard', variant: 'danger', onPress: onClose }]}
+          cancelLabel="Keep editing"
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Grid } from '@/components/Grid';
+import { SectionLabel } from '@/components/SectionLabel';
+import { TabHeader } from '@/components/TabHeader';
+import { PresetTile, usePresetColumnCount } from '@/components/timers/PresetTile';
+import { useStores } from '@/hooks/useStores';
+import { usePresets, useTimerCount } from '@/hooks/useTimers';
+import { createPresetRequest, type QuickPreset } from '@/lib/timer/preset';
+
+import { PresetSheet } from './PresetSheet';
+
+const TILE_ACTIONS = [{ name: 'edit', label: 'Edit' }];
+
+/** The title and the presets. Edit makes the next tap edit a preset, as a long press does. */
+export function TimersHeader() {
+  const { timers, settings } = useStores();
+  const presets = usePresets();
+  const runningCount = useTimerCount('running');
+  const columnCount = usePresetColumnCount(presets);
+  const [isChoosing, setIsChoosing] = useState(false);
+  const [editor, setEditor] = useState<{ preset?: QuickPreset } | null>(null);
+
+  const openEditor = (preset?: QuickPreset) => {
+    setIsChoosing(false);
+    setEditor({ preset });
+  };
+  const handleLongPress = (preset: QuickPreset) => {
+    settings.playHaptic('heavy');
+    openEditor(preset);
+  };
+  const isLastRowFull = presets.length % columnCount === 0;
+  const newButton = (
+    <Button
+      label="New"
+      icon="add"
+      variant="plain"
+      maxScale={1.4}
+      className="grow border border-dashed border-border"
+      onPress={() => openEditor()}
+    />
+  );
+  return (
+    <>
+      <TabHeader
+        overline={runningCount > 0 ? `${runningCount} running` : 'One tap to start'}
+        title="Timers"
+        action={
+          presets.length > 0 && (
+            <Button
+              label={isChoosing ? 'Done' : 'Edit'}
+              variant={isChoosing ? 'inverted' : 'secondary'}
+              size="small"
+              maxScale={1.3}
+              onPress={() => setIsChoosing(!isChoosing)}
+            />
+          )
+        }
+      />
+      <View className="gap-3 px-4">
+        <SectionLabel>{isChoosing ? 'Tap one to edit' : 'Quick timers'}</SectionLabel>
+        <Grid columnCount={columnCount} gap={8}>
+          {presets.map((preset) => (
+            <PresetTile
+              key={preset.id}
+              preset={preset}
+              icon={isChoosing ? 'create-outline' : undefined}
+              aria-label={isChoosing ? `Edit ${preset.name}` : undefined}
+              accessibilityActions={TILE_ACTIONS}
+              onAccessibilityAction={() => openEditor(preset)}
+              onLongPress={() => handleLongPress(preset)}
+              onPress={() =>
+                isChoosing ? openEditor(preset) : timers.startTimer(createPresetRequest(preset))
+              }
+            />
+          ))}
+          {!isLastRowFull && newButton}
+        </Grid>
+        {isLastRowFull && newButton}
+      </View>
+      {editor && <PresetSheet preset={editor.preset} onClose={() => setEditor(null)} />}
+    </>
+  );
+}
