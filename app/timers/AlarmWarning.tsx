@@ -28,7 +28,13 @@ export function AlarmWarning() {
           </Text>
         </View>
       </View>
-      <Button label="Open settings" variant="secondary" size="small" onPress={systemSettings.openSettings} />
+      <Button
+        label="Open settings"
+        variant="secondary"
+        size="small"
+        maxScale={1.6}
+        onPress={systemSettings.openSettings}
+      />
     </Card>
   );
 }

@@ -10,22 +10,24 @@ import { useStores } from '@/hooks/useStores';
 import { usePresets, useTimerCount } from '@/hooks/useTimers';
 import { createPresetRequest, type QuickPreset } from '@/lib/timer/preset';
 
-import { PresetSheet } from './PresetSheet';
-
 const TILE_ACTIONS = [{ name: 'edit', label: 'Edit' }];
 
+interface TimersHeaderProps {
+  /** Called without a preset for New. */
+  onEdit(preset?: QuickPreset): void;
+}
+
 /** The title and the presets. Edit makes the next tap edit a preset, as a long press does. */
-export function TimersHeader() {
+export function TimersHeader({ onEdit }: TimersHeaderProps) {
   const { timers, settings } = useStores();
   const presets = usePresets();
   const runningCount = useTimerCount('running');
   const columnCount = usePresetColumnCount(presets);
   const [isChoosing, setIsChoosing] = useState(false);
-  const [editor, setEditor] = useState<{ preset?: QuickPreset } | null>(null);
 
   const openEditor = (preset?: QuickPreset) => {
     setIsChoosing(false);
-    setEditor({ preset });
+    onEdit(preset);
   };
   const handleLongPress = (preset: QuickPreset) => {
     settings.playHaptic('heavy');
@@ -80,7 +82,6 @@ export function TimersHeader() {
         </Grid>
         {isLastRowFull && newButton}
       </View>
-      {editor && <PresetSheet preset={editor.preset} onClose={() => setEditor(null)} />}
     </>
   );
 }

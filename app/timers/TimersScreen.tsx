@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -8,8 +9,10 @@ import { TimerCard } from '@/components/timers/TimerCard';
 import { useTabBarClearance } from '@/hooks/useTabBar';
 import { useActiveTimerIds } from '@/hooks/useTimers';
 import { useViewport } from '@/hooks/useViewport';
+import type { QuickPreset } from '@/lib/timer/preset';
 
 import { AlarmWarning } from './AlarmWarning';
+import { PresetSheet } from './PresetSheet';
 import { TimersHeader } from './TimersHeader';
 import { useHeldOrder } from './useHeldOrder';
 
@@ -23,12 +26,15 @@ export function TimersScreen() {
   const [visibleIds, holdOrder] = useHeldOrder(activeIds);
   const columnCount = useViewport().isWide ? 2 : 1;
   const paddingBottom = useTabBarClearance();
+  const [editor, setEditor] = useState<{ preset?: QuickPreset } | null>(null);
   const isEmpty = activeIds.length === 0;
   // The empty state is taller than a card, so it can replace a single one at once.
   const timerIds = isEmpty && visibleIds.length === 1 ? activeIds : visibleIds;
   return (
     <View className="flex-1 bg-background">
       <FlashList
+        // The list keeps stale row heights over a change of `numColumns`.
+        key={columnCount}
         data={timerIds}
         keyExtractor={(timerId) => timerId}
         numColumns={columnCount}
@@ -41,7 +47,7 @@ export function TimersScreen() {
         )}
         ListHeaderComponent={
           <View style={{ marginHorizontal: -LIST_PADDING }}>
-            <TimersHeader />
+            <TimersHeader onEdit={(preset) => setEditor({ preset })} />
             <View className="gap-3 px-4 py-3">
               <AlarmWarning />
               {timerIds.length > 0 && <SectionLabel>Running</SectionLabel>}
@@ -59,6 +65,7 @@ export function TimersScreen() {
         }
       />
       <StatusBarScrim />
+      {editor && <PresetSheet preset={editor.preset} onClose={() => setEditor(null)} />}
     </View>
   );
 }
