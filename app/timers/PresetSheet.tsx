@@ -9,7 +9,7 @@ import { useDeferredClose } from '@/hooks/useDeferredClose';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { FormContext, useForm, useIsKeypadOpen } from '@/hooks/useForm';
 import { useStores } from '@/hooks/useStores';
-import { selectColorIndex } from '@/lib/timer/color';
+import { selectColorIndex } from '@/lib/timer/selectColorIndex';
 import { createPresetRequest, type PresetDraft, type QuickPreset } from '@/lib/timer/preset';
 import { createPresetInputs, DURATION_FIELDS, MINUTES_FIELD, readPresetInputs } from '@/lib/timer/presetForm';
 

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { useStores } from '@/hooks/useStores';
 import { colors } from '@/lib/theme';
-import { getTimerColor } from '@/lib/timer/color';
+import { getTimerColor } from '@/lib/timer/describeTimer';
 import { describeExpiry } from '@/lib/timer/notification';
 
 import { Button } from '../Button';

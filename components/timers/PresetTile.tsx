@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useTextScale, useViewport } from '@/hooks/useViewport';
 import { formatDuration } from '@/lib/time/duration';
-import { getTimerColor } from '@/lib/timer/color';
+import { getTimerColor } from '@/lib/timer/describeTimer';
 import type { QuickPreset } from '@/lib/timer/preset';
 
 import { CardStrip, TouchableCard } from '../Card';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useActiveTimer } from '@/hooks/useTimers';
 import { colors } from '@/lib/theme';
-import { getTimerColor } from '@/lib/timer/color';
+import { getTimerColor } from '@/lib/timer/describeTimer';
 
 import { Card } from '../Card';
 import { Text } from '../Text';

@@ -3,7 +3,7 @@ import { FlatList, View } from 'react-native';
 
 import { useActiveTimer, useActiveTimerIds } from '@/hooks/useTimers';
 import { colors } from '@/lib/theme';
-import { getTimerColor } from '@/lib/timer/color';
+import { getTimerColor } from '@/lib/timer/describeTimer';
 
 import { Icon } from '../Icon';
 import { Text } from '../Text';

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useStores } from '@/hooks/useStores';
 import { useTextScale } from '@/hooks/useViewport';
-import { getTimerColor } from '@/lib/timer/color';
+import { getTimerColor } from '@/lib/timer/describeTimer';
 import type { Timer } from '@/lib/timer/timer';
 
 import { Button } from '../Button';

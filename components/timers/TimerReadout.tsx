@@ -5,8 +5,7 @@ import { useServices } from '@/hooks/useServices';
 import { useIsLargeText } from '@/hooks/useViewport';
 import { estimateWidthEm, fitFontSize } from '@/lib/fitFontSize';
 import { formatCountdown } from '@/lib/time/duration';
-import { getTimerColor } from '@/lib/timer/color';
-import { formatElapsedTime, formatEndTime } from '@/lib/timer/formatTimes';
+import { formatElapsedTime, formatEndTime, getTimerColor } from '@/lib/timer/describeTimer';
 import { getEndTime, getRemainingSec, type Timer } from '@/lib/timer/timer';
 
 import { ProgressBar } from '../ProgressBar';

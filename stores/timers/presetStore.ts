@@ -1,4 +1,4 @@
-import { selectColorIndex } from '@/lib/timer/color';
+import { selectColorIndex } from '@/lib/timer/selectColorIndex';
 import {
   DEFAULT_PRESETS,
   presetSchema,

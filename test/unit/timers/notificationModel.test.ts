@@ -111,9 +111,8 @@ test('random actions, kills and scheduler delays leave no missing, duplicate or 
       expect(deliveryKeys).toEqual([...new Set(deliveryKeys)]);
       deliveryCount += deliveryKeys.length;
     }),
-    { numRuns: 100 },
   );
-  expect(deliveryCount).toBeGreaterThan(30);
+  expect(deliveryCount).toBeGreaterThan(100);
   // The only failure allowed is that of a request whose fire time passed while it was delayed.
   expect(warnSpy.mock.calls.filter(([, error]) => !(error instanceof RangeError))).toEqual([]);
 });

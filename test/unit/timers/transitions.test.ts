@@ -1,5 +1,5 @@
 import { MAX_DURATION_SEC } from '@/lib/time/duration';
-import { formatElapsedTime, formatEndTime } from '@/lib/timer/formatTimes';
+import { formatElapsedTime, formatEndTime } from '@/lib/timer/describeTimer';
 import { getEndTime, getRemainingSec, listActiveTimers } from '@/lib/timer/timer';
 import {
   cancelTimer,

@@ -1,5 +1,11 @@
+import { type ColorToken, stripColors } from '@/lib/theme';
 import { formatDuration } from '@/lib/time/duration';
 import { formatClockTime, formatRelativeDate, type TimeFormat } from '@/lib/time/formatDateTime';
+
+/** Returns the colour of a timer or of a preset. */
+export function getTimerColor({ colorIndex }: { colorIndex: number }): ColorToken {
+  return stripColors[colorIndex % stripColors.length] ?? stripColors[0];
+}
 
 /** Formats as `14:21`, or as `9 Jan, 14:21` if `endTime` is not on the day of `now`. */
 export function formatEndTime(endTime: number, now: number, timeFormat: TimeFormat): string {
