@@ -13,6 +13,16 @@ type VoiceOptions = Pick<Speech.SpeechOptions, 'voice'>;
 /** A query for voices never settles if the speech engine fails to start. */
 const VOICE_TIMEOUT_MS = 3000;
 
+/** Splits between words. Android rejects an utterance over 4,000 characters, and then calls no callback. */
+const UTTERANCE_PATTERN = /[^]{1,3000}\S{0,1000}/g;
+
+function speakUtterance(text: string, options: Speech.SpeechOptions): Promise<void> {
+  return new Promise((resolve) => {
+    const onEnd = () => resolve();
+    Speech.speak(text, { ...options, onDone: onEnd, onStopped: onEnd, onError: onEnd });
+  });
+}
+
 /**
  * `findOfflineVoice` resolves to the identifier of a voice that needs no network, or to null if there is none,
  * in which case nothing is spoken. Without it, the system's default voice speaks.
@@ -40,11 +50,10 @@ export function createDeviceSpeech(findOfflineVoice?: () => Promise<string | nul
     async speakText(text, rate) {
       const requestId = ++latestRequestId;
       const [voiceOptions] = await Promise.all([findOfflineVoice ? findVoice() : {}, Speech.stop()]);
-      if (!voiceOptions || requestId !== latestRequestId) return;
-      await new Promise<void>((resolve) => {
-        const onEnd = () => resolve();
-        Speech.speak(text, { ...voiceOptions, rate, onDone: onEnd, onStopped: onEnd, onError: onEnd });
-      });
+      for (const utterance of text.match(UTTERANCE_PATTERN) ?? []) {
+        if (!voiceOptions || requestId !== latestRequestId) return;
+        await speakUtterance(utterance, { ...voiceOptions, rate });
+      }
     },
     stopSpeaking() {
       latestRequestId += 1;

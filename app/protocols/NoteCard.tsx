@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { joinQuantities } from '@/lib/protocol/joinQuantities';
 
 export function NoteCard({ text, time }: { text: string; time: string }) {
   return (
@@ -12,7 +13,7 @@ export function NoteCard({ text, time }: { text: string; time: string }) {
           {time}
         </Text>
       </View>
-      <Text selectable>{text}</Text>
+      <Text selectable>{joinQuantities(text)}</Text>
     </View>
   );
 }

@@ -8,16 +8,16 @@ import { getProtocolColor } from '@/lib/protocol/getProtocolColor';
 import type { ProtocolContent } from '@/lib/protocol/protocol';
 import { formatDuration } from '@/lib/time/duration';
 
+import { ProtocolTitle } from './ProtocolTitle';
+
 export function ProtocolHeading({ protocol, caption }: { protocol: ProtocolContent; caption: string }) {
   const timedTotalSec = protocol.steps.reduce((sum, { durationSec }) => sum + (durationSec ?? 0), 0);
   return (
     <Card>
       <CardStrip color={getProtocolColor(protocol)} />
       <View className="gap-1 p-4">
-        <Text role="heading" variant="value">
-          {protocol.title}
-        </Text>
-        <Text variant="caption" color="textMuted">
+        <ProtocolTitle title={protocol.title} />
+        <Text variant="caption" color="textMuted" maxScale={1.6}>
           {`Version ${protocol.version} · ${caption}`}
         </Text>
         <View className="mt-2 flex-row flex-wrap gap-2">

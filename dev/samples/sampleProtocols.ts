@@ -15,7 +15,7 @@ function defineProtocol(sourceId: string, title: string, definitions: StepDefini
   return { sourceId, version: 1, title, steps };
 }
 
-export const WESTERN_BLOT = defineProtocol('sample-western-blot', 'Western blot', [
+export const WESTERN_BLOT = defineProtocol('86663d48-96e2-4603-a966-6aa0e30b8b75', 'Western blot', [
   ['Mix 20 µg of each lysate with 4× sample buffer and heat at 95 °C for 5 min.', 5 * MINUTE, 'Denature'],
   ['Load the samples beside 5 µL of ladder and run the gel at 120 V for 75 min.', 75 * MINUTE, 'Gel'],
   [
@@ -35,7 +35,7 @@ export const WESTERN_BLOT = defineProtocol('sample-western-blot', 'Western blot'
   ['Cover the membrane with 2 mL of ECL substrate for 2 min, drain it and image.', 2 * MINUTE, 'ECL'],
 ]);
 
-const MINIPREP = defineProtocol('sample-miniprep', 'Plasmid miniprep', [
+const MINIPREP = defineProtocol('5075dda3-ad22-47d7-b3c3-f7327251dbd3', 'Plasmid miniprep', [
   ['Pellet 2 mL of overnight culture at 8,000 × g for 2 min.', 2 * MINUTE, 'Pellet'],
   ['Pour off the medium and resuspend the cells in 250 µL of cold resuspension buffer.'],
   ['Add 250 µL of lysis buffer, invert 6 times and leave for 3 min. Do not vortex.', 3 * MINUTE, 'Lysis'],
@@ -50,7 +50,7 @@ const MINIPREP = defineProtocol('sample-miniprep', 'Plasmid miniprep', [
   ['Measure the concentration, label the tube and store it at −20 °C.'],
 ]);
 
-const TRANSFORMATION = defineProtocol('sample-transformation', 'Heat-shock transformation', [
+const TRANSFORMATION = defineProtocol('4b505347-8b14-40c9-a97b-509d61d9bec5', 'Heat-shock transformation', [
   ['Thaw 50 µL of competent cells on ice for 10 min.', 10 * MINUTE, 'Thaw'],
   ['Add 2 µL of plasmid and flick the tube to mix.'],
   ['Leave on ice for 30 min. Meanwhile, warm the plates to 37 °C.', 30 * MINUTE, 'Ice'],
@@ -61,7 +61,7 @@ const TRANSFORMATION = defineProtocol('sample-transformation', 'Heat-shock trans
   ['Incubate the plate upside down at 37 °C overnight.'],
 ]);
 
-const PASSAGING = defineProtocol('sample-passaging', 'Passaging adherent cells', [
+const PASSAGING = defineProtocol('54f3e765-6f66-4105-89fb-1d8886ea3868', 'Passaging adherent cells', [
   ['Warm the medium, PBS and trypsin to 37 °C for 15 min.', 15 * MINUTE, 'Warm'],
   ['Check that the cells are about 80% confluent and the medium is clear.'],
   ['Aspirate the medium and rinse the T75 flask with 10 mL of PBS.'],

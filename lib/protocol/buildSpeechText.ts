@@ -18,8 +18,12 @@ const NOTATION_REPLACEMENTS: readonly [RegExp, string][] = [
 /** In a sentence about centrifugation, a bare `g` from this value up is a force and not a mass. */
 const MIN_CENTRIFUGAL_FORCE = 100;
 
+/** A comma that cannot be a thousands separator. */
+const DECIMAL_COMMA_PATTERN = /(?<=\b0),|,(?!\d{3}\b)/g;
+
 function spellAmount(amount: string): string {
   return amount
+    .replace(DECIMAL_COMMA_PATTERN, '.')
     .replace(/\s000/g, ',000')
     .replace(/⁻?[⁰¹²³⁴-⁹]+/g, (exponent) => `^${exponent.normalize('NFKC')}`)
     .replace(/e\+?/gi, '×10^')
@@ -38,20 +42,20 @@ function spellUnit(
 ): string {
   const sentenceStart = precedingText.slice(precedingText.lastIndexOf('. ') + 1);
   if (/^[×x]$/i.test(unit)) {
-    if (/^\d/.test(followingText)) return 'times ';
     const isRepetition =
       /wash|rinse|repeat|invert/i.test(sentenceStart) &&
       /^(?: (?:with|in|for)\b|[.,;)]|$)/.test(followingText);
-    return isRepetition || /^\s\d/.test(followingText) ? 'times' : 'X';
+    return isRepetition || /^\s?\d/.test(followingText) ? 'times' : 'X';
   }
   if (
     unit === 'g' &&
+    !followingText.startsWith(' of ') &&
     /spin|spun|centrifug|pellet/i.test(sentenceStart) &&
     parseFloat(amount.replace(/[,\s](?=\d{3})/g, '')) >= MIN_CENTRIFUGAL_FORCE
   ) {
     return 'times G';
   }
-  const isPlural = amount !== '1' && !isAttributive;
+  const isPlural = amount !== '1' && !isAttributive && !/\ban? $/.test(sentenceStart);
   return unit
     .split('/')
     .map(
@@ -68,6 +72,7 @@ export function buildSpeechText(text: string): string {
     const unitName = spellUnit(quantity, text.slice(0, quantity.start), text.slice(quantity.end));
     speechText +=
       text.slice(offset, quantity.start) + spellAmount(quantity.amount) + (unitName && ` ${unitName}`);
+    if (/\d/.test(text.charAt(quantity.end))) speechText += ' ';
     offset = quantity.end;
   }
   speechText += text.slice(offset);

@@ -13,10 +13,10 @@ export interface QuantityMatch {
 
 const SPACE = '[ \\u00A0\\u2009\\u202F]';
 const EXPONENT = '(?:\\^[-−]?\\d+|⁻?[⁰¹²³⁴-⁹]+)';
-const DIGITS = `(?:\\d+(?:[.,]\\d+|${SPACE}000)*|\\.\\d+)`;
+const DIGITS = `(?:\\d+(?:[.,/]\\d+|${SPACE}000){0,4}|\\.\\d+)`;
 const NUMBER = `${DIGITS}(?:(?:${SPACE}?[×x]${SPACE}?10)?${EXPONENT}|[eE][-+]?\\d+)?`;
 // A dash is a minus sign only before a temperature.
-const SIGN = `(?:[-−–](?=[\\d.]+${SPACE}?(?:[°º˚℃]|o?C\\b|to [-−–])))?`;
+const SIGN = `(?:[-−–](?=[\\d.]+${SPACE}?(?:[°º˚℃]|o?C\\b|deg|to [-−–])))?`;
 const RANGE = `${SIGN}${NUMBER}(?:(?:${SPACE}?[-–]${SPACE}?| to ${SIGN})${NUMBER})?`;
 // A term with a leading zero belongs to a time of day.
 const RATIO = '\\d+(?::[1-9]\\d*(?:[.,]\\d+| 000)*)+';
@@ -27,14 +27,15 @@ const UNIT = `(?:${[...new Set(unitSpellings)]
   .join('|')
   .replace(/ /g, SPACE)
   .replace(/tre/g, 't(?:re|er)')})`;
-const WORD_END = '(?![A-Za-z\\d])';
+// A digit may follow the first unit of a time such as `1h30min`.
+const WORD_END = '(?:(?![A-Za-z\\d])|(?<=h|min)(?=\\d))';
 const COMPOUND_UNIT = `${UNIT}${WORD_END}(?:/(?:${UNIT}|well|tube|lane|sample|reaction)${WORD_END})*`;
 
-// Excludes digits within names, such as T4, DH5α and Tween-20, but not the second number of `3x5 min`.
-const WORD_START = '(?:(?<![A-Za-z\\d]|[A-Za-z]-|\\d[.,:])|(?<=\\d ?[xX]))';
+// Excludes digits within names, such as T4, DH5α and Tween-20, but not the second number of `3x5 min` or `1h30min`.
+const WORD_START = '(?:(?<![A-Za-z\\d]|[A-Za-z]-|\\d[.,:])|(?<=\\d ?(?:[xXh]|min)))';
 
 const QUANTITY_PATTERN = new RegExp(
-  `${WORD_START}(?:(${RANGE})(${SPACE}{0,2}|-)(${COMPOUND_UNIT}|×|[xX](?![a-z-]))|${RATIO})`,
+  `${WORD_START}(?:(${RANGE})(${SPACE}{0,2}|-)(${COMPOUND_UNIT}|×|[xX](?![A-Za-z-]))|${RATIO})`,
   'g',
 );
 

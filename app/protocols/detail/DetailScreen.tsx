@@ -46,7 +46,7 @@ export function DetailScreen({ navigation, route }: ProtocolsScreenProps<'detail
       title="Protocol"
       actions={
         <>
-          <IconButton icon="pencil-outline" label="Rename" onPress={() => setOverlay('rename')} />
+          <IconButton icon="create-outline" label="Rename" onPress={() => setOverlay('rename')} />
           <IconButton icon="trash-outline" label="Delete" onPress={() => setOverlay('delete')} />
         </>
       }
@@ -90,7 +90,7 @@ export function DetailScreen({ navigation, route }: ProtocolsScreenProps<'detail
       {overlay === 'abandon' && activeRun && (
         <Dialog
           title="Abandon the current run?"
-          message={`“${activeRun.protocol.title}” is on step ${activeRun.currentStep + 1} of ${activeRun.protocol.steps.length}, and only one run can be in progress. Its notes are kept and its timers keep running.`}
+          message={`“${activeRun.protocol.title}” is on step ${activeRun.currentStep + 1} of ${activeRun.protocol.steps.length}. Its notes are kept and its timers keep running.`}
           actions={[{ label: 'Abandon and start', variant: 'danger', onPress: startRun }]}
           onClose={closeOverlay}
         />

@@ -6,6 +6,7 @@ import { CardStrip, TouchableCard } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useViewport } from '@/hooks/useViewport';
 import { formatCount } from '@/lib/formatCount';
 import { getProtocolColor } from '@/lib/protocol/getProtocolColor';
 import type { Protocol } from '@/lib/protocol/protocol';
@@ -21,6 +22,7 @@ interface ProtocolRowProps {
 
 /** Delete is offered by a swipe, a long press and a screen reader's actions. */
 export function ProtocolRow({ protocol, lastRunDate, onOpen, onDelete }: ProtocolRowProps) {
+  const { isWide } = useViewport();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [swipedId, setSwipedId] = useState<string | null>(null);
   const isSwiped = swipedId === protocol.id;
@@ -47,7 +49,7 @@ export function ProtocolRow({ protocol, lastRunDate, onOpen, onDelete }: Protoco
         onSwipeableOpenStartDrag={() => setSwipedId(protocol.id)}
         onSwipeableClose={() => setSwipedId(null)}
         renderRightActions={() => (
-          <View className="w-[104px] pr-4">
+          <View className={isWide ? 'w-24 pr-1.5' : 'w-[104px] pr-4'}>
             {isSwiped && (
               <Touchable
                 aria-label="Delete"
@@ -63,7 +65,7 @@ export function ProtocolRow({ protocol, lastRunDate, onOpen, onDelete }: Protoco
           </View>
         )}
       >
-        <View className="px-4">
+        <View className={isWide ? 'px-1.5' : 'px-4'}>
           <TouchableCard
             accessibilityActions={ACCESSIBILITY_ACTIONS}
             onAccessibilityAction={requestDelete}

@@ -12,6 +12,7 @@ import { useProtocolDataStatus, useRunsWhileFocused } from '@/hooks/useRuns';
 import { useStores } from '@/hooks/useStores';
 import { useTabBarClearance } from '@/hooks/useTabBar';
 import { useTimeLabels } from '@/hooks/useTimeLabels';
+import { useViewport } from '@/hooks/useViewport';
 import type { Protocol } from '@/lib/protocol/protocol';
 import { findActiveRun } from '@/lib/run/run';
 
@@ -22,6 +23,9 @@ import type { ProtocolsScreenProps } from '../routes';
 import { ActiveRunCard } from './ActiveRunCard';
 import { NoProtocols } from './NoProtocols';
 import { ProtocolRow } from './ProtocolRow';
+
+/** With a row's own padding, this makes the screen's side margin. */
+const GRID_INSET = 10;
 
 function sortNewestFirst(protocols: readonly Protocol[]): Protocol[] {
   return [...protocols]
@@ -35,6 +39,8 @@ export function ProtocolsScreen({ navigation }: ProtocolsScreenProps<'protocols'
   const runs = useRunsWhileFocused();
   const { formatRelativeDate } = useTimeLabels();
   const paddingBottom = useTabBarClearance();
+  const { isWide } = useViewport();
+  const gridInset = isWide ? GRID_INSET : 0;
   const [protocolToDelete, setProtocolToDelete] = useState<Protocol | null>(null);
   const listRef = useRef<FlashListRef<Protocol>>(null);
 
@@ -54,7 +60,8 @@ export function ProtocolsScreen({ navigation }: ProtocolsScreenProps<'protocols'
         data={protocols}
         keyExtractor={({ id }) => id}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-        contentContainerStyle={{ paddingBottom }}
+        numColumns={isWide ? 2 : 1}
+        contentContainerStyle={{ paddingBottom, paddingHorizontal: gridInset }}
         renderItem={({ item }) => {
           const lastRunTime = lastRunTimes.get(item.id);
           return (
@@ -67,7 +74,7 @@ export function ProtocolsScreen({ navigation }: ProtocolsScreenProps<'protocols'
           );
         }}
         ListHeaderComponent={
-          <>
+          <View style={{ marginHorizontal: -gridInset }}>
             <TabHeader
               overline={protocols.length > 0 ? `${protocols.length} on this phone` : 'One step at a time'}
               title="Protocols"
@@ -93,7 +100,7 @@ export function ProtocolsScreen({ navigation }: ProtocolsScreenProps<'protocols'
               {activeRun && <ActiveRunCard run={activeRun} onResume={() => navigation.navigate('run')} />}
               {protocols.length > 0 && <SectionLabel>Newest first</SectionLabel>}
             </View>
-          </>
+          </View>
         }
         ListEmptyComponent={
           status === 'loading' ? <LoadingIndicator /> : <NoProtocols onScan={openScanner} />

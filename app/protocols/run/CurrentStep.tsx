@@ -1,8 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { GradientFill } from '@/components/GradientFill';
 import { Pill } from '@/components/Pill';
 import { useStores } from '@/hooks/useStores';
 import { useIsLargeText, useViewport } from '@/hooks/useViewport';
@@ -14,11 +13,10 @@ import type { Run } from '@/lib/run/run';
 import { getTimerStartCount } from '@/lib/run/transitions';
 
 import { StepText } from '../StepText';
+import { STEP_PADDING, StepScrollView } from './StepScrollView';
 import { STEP_TIMER_HEIGHT, StepTimer } from './StepTimer';
 
-const TEXT_PADDING = 20;
-const NOTE_ROW_HEIGHT = 40;
-const CONTENT_STYLE = { padding: TEXT_PADDING };
+const NOTE_ROW_HEIGHT = 42;
 
 /** The step's text, as large as its area allows, with its note count above and its timer below. */
 export function CurrentStep({ run, step }: { run: Run; step: Step }) {
@@ -30,10 +28,8 @@ export function CurrentStep({ run, step }: { run: Run; step: Step }) {
   );
   // The measured area includes the rows that come and go, so that a step change needs no second layout.
   const [areaHeight, setAreaHeight] = useState(0);
-  const scrollRef = useRef<ScrollView>(null);
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
     AccessibilityInfo.announceForAccessibility(`Step ${step.index + 1}. ${step.text}`);
   }, [step]);
 
@@ -41,8 +37,8 @@ export function CurrentStep({ run, step }: { run: Run; step: Step }) {
   const hasNoteRow = noteCount > 0 || hasDraft;
   const rowHeight = (hasNoteRow ? NOTE_ROW_HEIGHT : 0) + (step.durationSec === null ? 0 : STEP_TIMER_HEIGHT);
   const fontSize = fitStepText(step.text, {
-    width: width - 2 * TEXT_PADDING,
-    height: areaHeight - rowHeight - 2 * TEXT_PADDING,
+    width: width - 2 * STEP_PADDING,
+    height: areaHeight - rowHeight - 2 * STEP_PADDING,
     minSize: isLargeText ? 34 : 28,
     maxSize: isWide ? 80 : 48,
   });
@@ -57,19 +53,9 @@ export function CurrentStep({ run, step }: { run: Run; step: Step }) {
           {hasDraft && <Pill icon="ellipsis-horizontal" label="Unsaved note" />}
         </View>
       )}
-      <View className="flex-1">
-        <ScrollView
-          ref={scrollRef}
-          persistentScrollbar
-          indicatorStyle="white"
-          contentContainerStyle={CONTENT_STYLE}
-        >
-          <StepText testID="step-text" text={step.text} variant="display" fontSize={fontSize} />
-        </ScrollView>
-        <View className="pointer-events-none absolute inset-x-0 bottom-0" style={{ height: TEXT_PADDING }}>
-          <GradientFill gradient="fade" direction="vertical" />
-        </View>
-      </View>
+      <StepScrollView stepIndex={step.index} height={areaHeight - rowHeight}>
+        <StepText testID="step-text" text={step.text} variant="display" fontSize={fontSize} />
+      </StepScrollView>
       {step.durationSec !== null && (
         <StepTimer
           runId={run.id}

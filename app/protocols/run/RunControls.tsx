@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/Button';
 import { useBounceGuard } from '@/hooks/useBounceGuard';
 import { useStores } from '@/hooks/useStores';
-import { useViewport } from '@/hooks/useViewport';
+import { useIsLargeText, useViewport } from '@/hooks/useViewport';
 import type { Step } from '@/lib/protocol/protocol';
 
 import { ReadAloudButton } from './ReadAloudButton';
 
 const SHORT_VIEWPORT_HEIGHT = 700;
-const TOOL_BUTTON = { variant: 'secondary', size: 'large', maxScale: 1.15, className: 'flex-1' } as const;
+const TOOL_BUTTON = { variant: 'secondary', size: 'large', maxScale: 1.3 } as const;
 
 /** Takes the position of Next, so a bounced tap on Next must not reach it. */
 function FinishButton(props: Omit<ButtonProps, 'label'>) {
@@ -34,13 +34,20 @@ interface RunControlsProps {
 export function RunControls({ step, isLastStep, onOpenNote, onFinish }: RunControlsProps) {
   const { runs } = useStores();
   const isShort = useViewport().height < SHORT_VIEWPORT_HEIGHT;
+  const isLargeText = useIsLargeText();
   const mainButton = { size: isShort ? 'large' : 'huge', maxScale: 1.35 } as const;
   const rowClassName = isShort ? 'flex-row gap-2 px-4 pt-2' : 'flex-row gap-3 px-4 pt-3';
   return (
     <>
       <View className={rowClassName}>
-        <ReadAloudButton {...TOOL_BUTTON} step={step} />
-        <Button {...TOOL_BUTTON} label="Note" icon="create-outline" onPress={onOpenNote} />
+        <ReadAloudButton {...TOOL_BUTTON} className={isLargeText ? 'flex-[3]' : 'flex-[2]'} step={step} />
+        <Button
+          {...TOOL_BUTTON}
+          label="Note"
+          icon="create-outline"
+          className="flex-[2]"
+          onPress={onOpenNote}
+        />
       </View>
       <View className={rowClassName}>
         <Button

@@ -11,6 +11,7 @@ import { useDeferredClose } from '@/hooks/useDeferredClose';
 import { useStores } from '@/hooks/useStores';
 import { useTextScale, useViewport } from '@/hooks/useViewport';
 import { formatCount } from '@/lib/formatCount';
+import { abbreviateStepText } from '@/lib/protocol/abbreviateStepText';
 import type { Step } from '@/lib/protocol/protocol';
 import type { Run } from '@/lib/run/run';
 import { formatDuration } from '@/lib/time/duration';
@@ -18,6 +19,7 @@ import { formatDuration } from '@/lib/time/duration';
 import { StepNumber } from '../StepNumber';
 
 const ESTIMATED_ROW_HEIGHT = 92;
+const MAX_TEXT_LENGTH = 70;
 const CONTENT_STYLE = { paddingHorizontal: 16 };
 
 interface StepOptionProps {
@@ -43,7 +45,7 @@ function StepOption({ step, isCurrent, noteCount, onSelect }: StepOptionProps) {
     >
       <StepNumber stepIndex={step.index} isCurrent={isCurrent} />
       <View className="flex-1 gap-0.5">
-        <Text numberOfLines={2}>{step.text}</Text>
+        <Text>{abbreviateStepText(step.text, MAX_TEXT_LENGTH)}</Text>
         {details.length > 0 && (
           <Text variant="caption" color={isCurrent ? 'accent' : 'textMuted'}>
             {details.join(' · ')}

@@ -34,13 +34,15 @@ function StepCountdown({ timer, onPress }: { timer: Timer; onPress(): void }) {
       onPress={onPress}
     >
       <Icon name={isPaused ? 'pause' : 'timer-outline'} size={26} color={color} />
-      <Text variant="heading" maxScale={1.3} numberOfLines={2} className="flex-1">
-        {isPaused ? 'Paused' : timer.label}
-      </Text>
+      <View className="flex-1">
+        <Text variant="heading" maxScale={1.3} numberOfLines={1}>
+          {isPaused ? 'Paused' : timer.label}
+        </Text>
+      </View>
       <Countdown
         timer={timer}
         variant="display"
-        fontSize={timer.durationSec < WIDE_COUNTDOWN_SEC ? 38 : 28}
+        fontSize={timer.durationSec < WIDE_COUNTDOWN_SEC ? 38 : 24}
         color={color}
       />
     </Touchable>

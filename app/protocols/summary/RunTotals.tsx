@@ -8,6 +8,7 @@ import type { Run } from '@/lib/run/run';
 import type { RunSummary } from '@/lib/run/summarizeRun';
 import { formatDuration } from '@/lib/time/duration';
 
+import { ProtocolTitle } from '../ProtocolTitle';
 import { RUN_STATES } from '../runStates';
 
 function Statistic({ icon, label }: { icon: IconName; label: string }) {
@@ -38,13 +39,15 @@ export function RunTotals({
     <View className="gap-3 overflow-hidden rounded-3xl p-4">
       <GradientFill gradient="result" />
       <View className="gap-0.5">
-        <Text role="heading" variant="headline">
-          {run.protocol.title}
+        <ProtocolTitle title={run.protocol.title} />
+        <Text variant="caption" maxScale={1.6}>
+          {period}
         </Text>
-        <Text variant="caption">{period}</Text>
       </View>
       <View>
-        <Text variant="caption">Duration</Text>
+        <Text variant="caption" maxScale={1.6}>
+          Duration
+        </Text>
         <Text testID="run-duration" variant="display">
           {formatDuration(durationSec)}
         </Text>
