@@ -44,7 +44,7 @@
   body {
     @apply text-body [overflow-wrap:anywhere];
     /* Inter's contextual alternates would redraw what users type, such as the x of "3x5". */
-    font-variant-ligatures: no-contextual;
+    font-feature-settings: 'calt' 0;
   }
 
   :focus-visible {

@@ -22,7 +22,7 @@ export const draftSchema = v.object({
   lastRelease: v.nullable(protocolContentSchema),
   sourceText: v.string(),
   /** Why `rows` do not reflect the latest change to `sourceText`. */
-  sourceIssue: v.nullable(v.picklist(['conflictsWithEdits', 'tooManySteps'])),
+  sourceIssue: v.nullable(v.picklist(['conflictsWithEdits', 'tooLong'])),
   title: v.string(),
   rows: v.array(rowSchema),
   /** True if `title` or `rows` have changed since they were parsed or opened. */

@@ -9,6 +9,9 @@ import { createRow, type Draft } from './draft';
 /** The share of distinct words that two texts with different titles must have in common to be one protocol. */
 const MIN_REVISION_SIMILARITY = 0.6;
 
+/** Bounds the time that parsing takes. */
+export const MAX_LINE_COUNT = 20_000;
+
 type StepTexts = readonly { text: string }[];
 
 function collectWords(steps: StepTexts): Set<string> {
@@ -31,9 +34,10 @@ function resolveSourceId({ sourceId, lastRelease }: Draft, title: string, steps:
 
 /** Replaces the title and rows, with any manual edits, by those of the source text. */
 export function rebuildFromSource(draft: Draft): Draft {
-  const { title, passages } = parseProtocolText(draft.sourceText);
+  const hasTooManyLines = draft.sourceText.split('\n', MAX_LINE_COUNT + 1).length > MAX_LINE_COUNT;
+  const { title, passages } = parseProtocolText(hasTooManyLines ? '' : draft.sourceText);
   const steps = passages.filter(({ isStep }) => isStep);
-  const isOverLimit = steps.length > MAX_STEP_COUNT;
+  const isOverLimit = hasTooManyLines || steps.length > MAX_STEP_COUNT;
   // An unchanged row keeps its identity, so that it does not render again.
   const rows = (isOverLimit ? [] : passages).map(createRow).map((row, index) => {
     const previousRow = draft.rows[index];
@@ -42,7 +46,7 @@ export function rebuildFromSource(draft: Draft): Draft {
   return {
     ...draft,
     sourceId: resolveSourceId(draft, title, steps),
-    sourceIssue: isOverLimit ? 'tooManySteps' : null,
+    sourceIssue: isOverLimit ? 'tooLong' : null,
     title,
     rows,
     hasManualEdits: false,

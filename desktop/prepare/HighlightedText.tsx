@@ -1,9 +1,9 @@
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 
 import { findQuantities } from '@/lib/protocol/findQuantities';
 
 /** Colours the quantities in `text`, as the phone does during a run. */
-export function HighlightedText({ text }: { text: string }) {
+export const HighlightedText = memo(function HighlightedText({ text }: { text: string }) {
   const ranges = findQuantities(text);
   return (
     <>
@@ -16,4 +16,4 @@ export function HighlightedText({ text }: { text: string }) {
       {text.slice(ranges.at(-1)?.end ?? 0)}
     </>
   );
-}
+});

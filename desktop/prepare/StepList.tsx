@@ -5,21 +5,22 @@ import { EmptyState } from '../components/EmptyState';
 import { getStepRows } from '../draft/draft';
 import { updateRows, useDraftStore } from '../draft/draftStore';
 import { appendStep } from '../draft/rowEdits';
+import { MAX_LINE_COUNT } from '../draft/sourceEdits';
 import { ExcludedRow } from './ExcludedRow';
 import { StepRow } from './StepRow';
 import { TitleCard } from './TitleCard';
 
 export function StepList() {
   const rows = useDraftStore((state) => state.draft.rows);
-  const hasTooManySteps = useDraftStore((state) => state.draft.sourceIssue === 'tooManySteps');
+  const isTooLong = useDraftStore((state) => state.draft.sourceIssue === 'tooLong');
 
-  if (hasTooManySteps) {
+  if (isTooLong) {
     return (
       <div role="alert" className="card grid grow">
         <EmptyState
           icon="cut-outline"
-          title={`This text has more than ${MAX_STEP_COUNT} steps`}
-          message="That is the most that one protocol can hold. Shorten the text, and prepare the rest as a second protocol."
+          title="Too long for one protocol"
+          message={`This text has more than ${MAX_STEP_COUNT} steps or ${MAX_LINE_COUNT.toLocaleString('en')} lines. Shorten it, and prepare the rest as a second protocol.`}
         />
       </div>
     );

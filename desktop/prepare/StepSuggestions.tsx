@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { isWithinLength, MAX_STEP_TEXT_LENGTH } from '@/lib/protocol/limits';
 import { findFlattenedPower } from '@/lib/protocol/text/findFlattenedPower';
 import { splitAtDurations, splitLongText } from '@/lib/protocol/text/splitStepText';
@@ -8,11 +10,14 @@ import type { Row } from '../draft/draft';
 import { updateRows } from '../draft/draftStore';
 import { setStepText, splitStep } from '../draft/rowEdits';
 
-/** What needs a second look in a step's text, each with the button that resolves it. */
-export function StepSuggestions({ row: { id, text } }: { row: Row }) {
+const STEP_REFERENCE = /\bsteps? \d+(?:\.\d+)?(?:(?: ?[-–] ?| to | and )\d+(?:\.\d+)?)?/i;
+
+/** The errors and warnings about a step's text, with the buttons that resolve them. */
+export const StepSuggestions = memo(function StepSuggestions({ row: { id, text } }: { row: Row }) {
   const isTooLong = !isWithinLength(text.trim(), MAX_STEP_TEXT_LENGTH);
   const splitTexts = isTooLong ? splitLongText(text) : splitAtDurations(text);
   const power = findFlattenedPower(text);
+  const [stepReference] = STEP_REFERENCE.exec(text) ?? [];
   return (
     <>
       {splitTexts.length > 1 && (
@@ -31,6 +36,9 @@ export function StepSuggestions({ row: { id, text } }: { row: Row }) {
           />
         </Notice>
       )}
+      {stepReference && (
+        <Notice tone="info" message={`Check that “${stepReference}” matches the numbering here.`} />
+      )}
       {power && (
         <Notice
           tone="warning"
@@ -45,4 +53,4 @@ export function StepSuggestions({ row: { id, text } }: { row: Row }) {
       )}
     </>
   );
-}
+});

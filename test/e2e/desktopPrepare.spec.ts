@@ -178,6 +178,11 @@ test('an invalid step blocks the code and is named', async ({ page }) => {
   await auditDesktopPage(page, 'single-code');
 });
 
+test('a reference to a step number is flagged, because steps are renumbered', async ({ page }) => {
+  await fillText(page, '7. Wash.\n8. Spin.\n9. Repeat steps 7-8.');
+  await expect(page.getByTestId('step-row').last()).toContainText('Check that “steps 7-8” matches');
+});
+
 test('500 steps are shown, and 501 are refused', async ({ page }) => {
   await pasteContent(page, { 'text/plain': createNumberedSteps(500) });
   await expect(page.getByTestId('step-row')).toHaveCount(500);

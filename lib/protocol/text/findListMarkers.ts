@@ -1,4 +1,4 @@
-import { endsMidSentence, endsSentence, startsWithVerb } from './vocabulary';
+import { endsMidSentence, endsSentence, hasHeadingForm, startsWithVerb } from './vocabulary';
 
 export type MarkerStyle = 'number' | 'outline' | 'letter' | 'capital' | 'bullet';
 
@@ -28,6 +28,7 @@ const MARKER_PATTERNS: { style: MarkerStyle; pattern: RegExp; isBare?: boolean }
   { style: 'bullet', pattern: /^(-(?=\p{L}{2})|o(?=\t| {2}| \p{Lu}))\s*/u },
 ];
 
+const FIRST_LETTER_OR_ROMAN_NUMERAL = /^(?:a|i|v|[ivx]{2,})$/i;
 const LEADING_UNIT = /^(?:[MLUXVNCGK]|Kb|Hz|OD\d*|Units?|Molar|Volumes?)\b/;
 
 function matchCandidate(line: string): Candidate | undefined {
@@ -64,16 +65,23 @@ function isListMarker(
   const continuesSequence = isSuccessor(label, previousLabel);
   const startsSequence = isSuccessor(nextLabel, label);
   const isWrapped = endsMidSentence(previousLine);
+  const startsSentence = previousLine === '' || endsSentence(previousLine);
   switch (style) {
     case 'bullet':
       // Before a number, the character may be a sign, or the middle of a range or a sum.
       if (!/^[-–+]\d/.test(label + itemText) || previousLine.startsWith(label)) return true;
-      return !(isWrapped || (label === '+' ? /\w$/ : /\s\d{1,4}$/).test(previousLine));
+      return !(isWrapped || (label === '+' ? /\w$/ : /\s(?:\d{1,4}|s|min|h)$/).test(previousLine));
     case 'letter':
+      return continuesSequence || (!isWrapped && FIRST_LETTER_OR_ROMAN_NUMERAL.test(label));
     case 'capital':
       // An abbreviated genus (`E. coli`) is followed by a lower-case word.
-      if (style === 'capital' && /^\p{Ll}{2}/u.test(itemText) && !startsWithVerb(itemText)) return false;
-      return continuesSequence || (!isWrapped && /^(?:a|i|v|[ivx]{2,})$/i.test(label));
+      if (/^\p{Ll}{2}/u.test(itemText) && !startsWithVerb(itemText)) return false;
+      if (continuesSequence) return true;
+      return (
+        FIRST_LETTER_OR_ROMAN_NUMERAL.test(label) &&
+        !isWrapped &&
+        (startsSentence || startsSequence || hasHeadingForm(itemText))
+      );
     case 'outline':
       return (
         continuesSequence ||
@@ -89,8 +97,7 @@ function isListMarker(
       if (continuesSequence && nextLabel !== label) return true;
       if (isWrapped) return false;
       return (
-        previousLine === '' ||
-        endsSentence(previousLine) ||
+        startsSentence ||
         startsSequence ||
         label === '1' ||
         Math.abs(Number(label) - Number(previousLabel ?? 0)) <= 3

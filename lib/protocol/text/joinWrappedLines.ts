@@ -60,7 +60,8 @@ function isContinuation(line: Block, { firstLine, previousText, nextLine, wrapWi
   if (isIndented && firstLine.kind !== 'paragraph') return true;
   if (firstLine.kind === 'item' && (firstLine.marker?.style !== 'bullet' || startsWithVerb(firstLine.text))) {
     const isHeading = nextLine?.kind === 'item' && hasHeadingForm(text) && !/^\d/.test(text);
-    return !isHeading || (isInsideSentence && isPreviousLineFull);
+    const isLong = text.split(' ').length > 4 && nextLine?.marker?.label !== '1';
+    return !isHeading || (isInsideSentence && (isPreviousLineFull || isLong));
   }
   if (!isInsideSentence) return isPreviousLineFull && previousText.length <= MAX_WRAP_WIDTH;
   if (startsWithVerb(text)) return false;

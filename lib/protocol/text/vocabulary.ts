@@ -29,7 +29,7 @@ export function isInstruction(text: string): boolean {
 
 /** True if `text` ends where a sentence cannot. */
 export function endsMidSentence(text: string): boolean {
-  return /(?:[,(×/=~]|\b(?:a|an|and|at|by|for|from|in|into|of|or|per|than|the|to|with|x|pH|[Ss]teps?|Table|Figure|Fig\.|approx\.|e\.g\.|i\.e\.))$/.test(
+  return /(?:[,(×/=~]| \+|\b(?:a|an|and|at|by|for|from|in|into|of|or|per|than|the|to|with|x|pH|[Ss]teps?|Table|Figure|Fig\.|approx\.|e\.g\.|i\.e\.))$/.test(
     text.slice(-12),
   );
 }

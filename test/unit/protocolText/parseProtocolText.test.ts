@@ -100,6 +100,8 @@ describe('wrapped lines', () => {
     'Leave the column standing for 1\nh. Keep it cold.',
     'Keep the aliquots at\n- 20 °C.',
     'Combine 3 mL saline\n+ 1 mL fixative.',
+    'Rinse the beads in Buffer\nII. Keep them cold.',
+    'Stain the gel for 30 min\n- 1 h.',
     'Wash the column with\nBuffer PE.',
     'Wash the column with\n\n700 µL of ethanol.',
   ])('joins %j', (text) => {
