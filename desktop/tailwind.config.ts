@@ -26,6 +26,7 @@ export default {
     },
     fontSize,
     backgroundImage: {
+      none: 'none',
       fade: `linear-gradient(${gradients.fade.join(', ')})`,
       feature: `linear-gradient(110deg, ${gradients.feature.join(', ')})`,
     },

@@ -9,7 +9,7 @@ export function Dialog({ className, children, ...props }: ComponentProps<'dialog
     <dialog
       ref={dialogRef}
       className={clsx(
-        'max-h-[calc(100dvh-24px)] max-w-[calc(100%-24px)] rounded-3xl backdrop:bg-background/80',
+        'pointer-events-auto max-h-[calc(100dvh-24px)] max-w-[calc(100%-24px)] rounded-3xl backdrop:bg-background/80',
         className,
       )}
       {...props}

@@ -15,7 +15,7 @@ export function ViewHeader({ overline, title, children }: ViewHeaderProps) {
         <p className="text-caption">{overline}</p>
         <h1 className="font-title text-largeTitle">{title}</h1>
       </div>
-      <div className="flex flex-wrap gap-2">{children}</div>
+      <div className="flex flex-wrap gap-2 *:grow max-sm:w-full">{children}</div>
     </div>
   );
 }

@@ -37,7 +37,11 @@ export function CodeDialog({ protocol, parts, onClose }: ProtocolCode & { onClos
       onClose={onClose}
     >
       <div className="flex max-md:flex-col">
-        <div className="bg-paper grid shrink-0 place-items-center md:w-[min(100dvh-48px,100vw-368px,840px)]">
+        {/* The code takes the initial focus, so that a short window does not scroll it away. */}
+        <div
+          tabIndex={-1}
+          className="bg-paper grid shrink-0 place-items-center outline-none md:w-[min(100dvh-48px,100vw-368px,840px)]"
+        >
           <QrCode text={parts[partIndex] ?? ''} label={`Code for ${protocol.title}`} />
         </div>
         <div className="flex flex-col gap-5 p-6 md:w-80">

@@ -1,28 +1,16 @@
-import type { ClipboardEvent } from 'react';
-
 import { Icon } from '../components/Icon';
 import { Notice } from '../components/Notice';
 import { updateDraft, useDraftStore } from '../draft/draftStore';
 import { setSourceText } from '../draft/sourceEdits';
 import { MAX_TEXT_BYTES } from '../files/readDocument';
 import { showToast } from '../pageStore';
-import { convertHtmlToText } from './convertHtmlToText';
+import { handleRichPaste } from './handleRichPaste';
 
 function changeSourceText(text: string): void {
   if (text.length > MAX_TEXT_BYTES)
     return showToast('error', 'That text is larger than 1 MB. Paste one protocol at a time.');
   const isKeystroke = Math.abs(text.length - useDraftStore.getState().draft.sourceText.length) === 1;
   updateDraft((draft) => setSourceText(draft, text), isKeystroke ? 'sourceText' : undefined);
-}
-
-function handlePaste(event: ClipboardEvent<HTMLTextAreaElement>): void {
-  const { clipboardData, currentTarget: textarea } = event;
-  if (clipboardData.getData('text/plain').length > MAX_TEXT_BYTES) return;
-  const text = convertHtmlToText(clipboardData.getData('text/html'));
-  if (!text) return;
-  event.preventDefault();
-  textarea.setRangeText(text, textarea.selectionStart, textarea.selectionEnd, 'end');
-  textarea.dispatchEvent(new Event('input', { bubbles: true }));
 }
 
 export function SourcePanel() {
@@ -44,7 +32,7 @@ export function SourcePanel() {
         className="card min-h-56 grow resize-none p-4 leading-relaxed outline-none focus:border-focus"
         value={sourceText}
         onChange={({ target }) => changeSourceText(target.value)}
-        onPaste={handlePaste}
+        onPaste={handleRichPaste}
       />
       {hasWriteFailed ? (
         <Notice

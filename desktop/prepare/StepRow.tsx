@@ -10,6 +10,7 @@ import type { Row } from '../draft/draft';
 import { updateRows } from '../draft/draftStore';
 import { deleteRow, insertStepAfter, joinWithPreviousStep, setStepText, splitStep } from '../draft/rowEdits';
 import { GrowingTextarea } from './GrowingTextarea';
+import { handleRichPaste } from './handleRichPaste';
 import { HighlightedText } from './HighlightedText';
 import { StepSuggestions } from './StepSuggestions';
 import { TimerFields } from './TimerFields';
@@ -48,6 +49,7 @@ export const StepRow = memo(function StepRow({ row, stepNumber }: { row: Row; st
         placeholder="Describe this step"
         className="text-[1rem] leading-normal"
         value={text}
+        onPaste={handleRichPaste}
         onChange={({ target }) => updateRows((rows) => setStepText(rows, id, target.value), `text-${id}`)}
       >
         <HighlightedText text={text} />

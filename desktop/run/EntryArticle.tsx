@@ -54,7 +54,7 @@ export function EntryArticle({ entry: { title, subtitle, facts, steps, footer } 
       <header className="bg-feature rounded-2xl p-4 sm:p-6 print:bg-none print:p-0">
         <p className="text-caption">{subtitle}</p>
         <h2 className="text-value mt-1">{title}</h2>
-        <dl className="mt-5 grid grid-cols-[repeat(auto-fit,minmax(min(9.25rem,100%),1fr))] gap-3 md:flex md:gap-x-12 print:flex print:gap-x-8">
+        <dl className="mt-5 grid grid-cols-[repeat(auto-fit,minmax(min(8.75rem,100%),1fr))] gap-3 md:flex md:gap-x-12 print:flex print:gap-x-8">
           {facts.map(({ label, value }) => (
             <div key={label}>
               <dt className="text-caption">{label}</dt>

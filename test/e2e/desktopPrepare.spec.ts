@@ -22,8 +22,8 @@ function readDurations(page) {
     .evaluateAll((rows) => rows.map(({ dataset }) => Number(dataset.durationSec) || null));
 }
 
-async function pasteContent(page, textsByType) {
-  await page.getByTestId('protocol-text').selectText();
+async function pasteContent(page, textsByType, fieldName = 'Protocol text') {
+  await getField(page, fieldName).selectText();
   await page.evaluate((texts) => navigator.clipboard.write([new ClipboardItem(texts)]), textsByType);
   await page.keyboard.press('ControlOrMeta+V');
 }
@@ -60,6 +60,12 @@ test('a paste from a web page keeps list numbers, tables and superscripts', asyn
   });
   await expect(getField(page, 'Title')).toHaveValue('Seeding');
   await expectStepTexts(page, ['Count 10⁶ cells\n• in PBS', 'Mix:\nMedium · 2 mL\nH₂O · 1 mL']);
+  await pasteContent(
+    page,
+    { 'text/plain': 'Dilute 103-fold', 'text/html': 'Dilute 10<sup>3</sup>-fold' },
+    'Step 2',
+  );
+  await expect(getField(page, 'Step 2')).toHaveValue('Dilute 10³-fold');
 });
 
 test('a paste from Word keeps a µ that was typed in the Symbol font', async ({ page }) => {

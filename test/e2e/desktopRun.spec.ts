@@ -42,6 +42,7 @@ test('the entry prints alone, in black on white', async ({ page }) => {
   await page.emulateMedia({ media: 'print' });
   await expect(page.getByRole('button')).toHaveCount(0);
   await expect(page.locator('html')).toHaveCSS('background-color', 'rgb(255, 255, 255)');
+  await expect(page.locator('article header')).toHaveCSS('background-image', 'none');
   await expect(page.getByText('Used BSA')).toHaveCSS('color', 'rgb(0, 0, 0)');
 });
 
