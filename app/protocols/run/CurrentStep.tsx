@@ -53,7 +53,7 @@ export function CurrentStep({ run, step }: { run: Run; step: Step }) {
           {hasDraft && <Pill icon="ellipsis-horizontal" label="Unsaved note" />}
         </View>
       )}
-      <StepScrollView stepIndex={step.index} height={areaHeight - rowHeight}>
+      <StepScrollView key={step.index} height={areaHeight - rowHeight}>
         <StepText testID="step-text" text={step.text} variant="display" fontSize={fontSize} />
       </StepScrollView>
       {step.durationSec !== null && (

@@ -1,4 +1,4 @@
-import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -12,18 +12,15 @@ const INDICATOR_HEIGHT = 72;
 const PAGE_FRACTION = 0.5;
 
 interface StepScrollViewProps {
-  /** A change returns to the top. */
-  stepIndex: number;
   height: number;
   children: ReactNode;
 }
 
 /** Shows More while text is out of view, because a step that is cut between two lines looks complete. */
-export function StepScrollView({ stepIndex, height, children }: StepScrollViewProps) {
+export function StepScrollView({ height, children }: StepScrollViewProps) {
   const scrollRef = useRef<ScrollView>(null);
   const [contentHeight, setContentHeight] = useState(0);
   const [scrollOffset, setScrollOffset] = useState(0);
-  useLayoutEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [stepIndex]);
   const hasHiddenText = height > 0 && contentHeight - scrollOffset - height > STEP_PADDING;
 
   return (
