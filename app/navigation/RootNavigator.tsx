@@ -1,6 +1,6 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
-import { useState } from 'react';
+import { type ComponentProps, useState } from 'react';
 import { createStore } from 'zustand';
 
 import { OverlayHost } from '@/components/overlay/Overlay';
@@ -32,10 +32,13 @@ const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
+/** Subscribes to the count itself, so that a change renders no other tab. */
+function TimersTabButton(props: ComponentProps<typeof TabButton>) {
+  const count = useTimerCount('running');
+  return <TabButton {...props} badge={count > 0 ? { count, description: `${count} running` } : undefined} />;
+}
+
 function RootTabBar({ state, navigation }: BottomTabBarProps) {
-  const runningCount = useTimerCount('running');
-  const timerBadge =
-    runningCount > 0 ? { count: runningCount, description: `${runningCount} running` } : undefined;
   const selectTab = (name: string, index: number) => {
     // On the active tab, this event returns its stack to the root screen.
     navigation.emit({ type: 'tabPress', target: state.routes[index]?.key, canPreventDefault: true });
@@ -43,17 +46,19 @@ function RootTabBar({ state, navigation }: BottomTabBarProps) {
   };
   return (
     <TabBar>
-      {TABS.map(({ name, icon, activeIcon }, index) => (
-        <TabButton
-          key={name}
-          label={name}
-          icon={icon}
-          activeIcon={activeIcon}
-          isActive={index === state.index}
-          badge={name === 'Timers' ? timerBadge : undefined}
-          onPress={() => selectTab(name, index)}
-        />
-      ))}
+      {TABS.map(({ name, icon, activeIcon }, index) => {
+        const ButtonComponent = name === 'Timers' ? TimersTabButton : TabButton;
+        return (
+          <ButtonComponent
+            key={name}
+            label={name}
+            icon={icon}
+            activeIcon={activeIcon}
+            isActive={index === state.index}
+            onPress={() => selectTab(name, index)}
+          />
+        );
+      })}
     </TabBar>
   );
 }

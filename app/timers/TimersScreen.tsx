@@ -18,6 +18,8 @@ import { useHeldOrder } from './useHeldOrder';
 
 /** With the 6 pt around each card, this makes the screen's 16 pt margin. */
 const LIST_PADDING = 10;
+/** Below the default, because every rendered card ticks. */
+const DRAW_DISTANCE = 120;
 /** The list would otherwise scroll the presets away when one of them inserts a card. */
 const SCROLL_ANCHORING = { disabled: true };
 
@@ -37,6 +39,7 @@ export function TimersScreen() {
         key={columnCount}
         data={timerIds}
         keyExtractor={(timerId) => timerId}
+        drawDistance={DRAW_DISTANCE}
         numColumns={columnCount}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         contentContainerStyle={{ paddingHorizontal: LIST_PADDING, paddingBottom }}

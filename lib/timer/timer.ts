@@ -41,9 +41,7 @@ export function getRemainingSec(timer: Timer, now: number): number {
 
 /** Returns the running timers, soonest first. */
 export function listRunningTimers(timers: readonly Timer[]): Timer[] {
-  return timers
-    .filter(({ state }) => state === 'running')
-    .sort((first, second) => getEndTime(first) - getEndTime(second));
+  return listActiveTimers(timers.filter(({ state }) => state === 'running'));
 }
 
 /** A cancelled timer is kept only so that it can be restored. */

@@ -10,6 +10,7 @@ import {
 } from './support/actions';
 import { auditScreen } from './support/auditScreen';
 import { expect, test } from './support/fixtures';
+import { expectStep, startRun } from './support/protocols';
 
 // A paused clock also pauses animation frames.
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
@@ -255,6 +256,33 @@ test('of 100 timers only those in view are rendered, and none ticks on a hidden 
   await expect(page.getByTestId('timer-remaining').first()).toHaveText('9:59');
   await page.getByTestId('tab-timers').click();
   await expect(getCountdown(page, 'Tube 1')).toHaveText('9:54');
+});
+
+test('chips start and control timers during a run, and a bounced tap does not reach Next', async ({
+  page,
+}) => {
+  await page.clock.install({ time: START_TIME });
+  await startRun(page);
+  const strip = page.getByRole('group', { name: 'Running timers' });
+  const sheet = page.getByRole('dialog');
+  await pressButton(strip, 'Quick timer');
+  await auditScreen(page, 'timers-quick-sheet');
+  await getPreset(sheet, 'Block').dblclick({ delay: 30 });
+  await pressButton(strip, 'Quick timer');
+  await getPreset(sheet, 'Spin').click();
+  await strip.getByRole('button', { name: 'Block' }).click();
+  await pressButton(sheet, 'Pause');
+  await pressButton(sheet, 'Close');
+  await page.clock.fastForward(60_000);
+  await expect(strip).toContainText(/SpinDone.*Block/);
+  await page.getByRole('button', { name: 'Spin is done' }).click();
+  await pressButton(sheet, 'Close');
+  await auditScreen(page, 'timers-chips');
+
+  await strip.getByRole('button', { name: 'Spin' }).click();
+  await sheet.getByRole('button', { name: 'Dismiss' }).dblclick({ delay: 30 });
+  await expect(strip.getByRole('button')).toHaveText([/Block/, /Quick timer/]);
+  await expectStep(page, 1);
 });
 
 test.describe('layout', () => {
