@@ -53,10 +53,11 @@ export function isActiveTimer({ state }: Timer): boolean {
 export function listActiveTimers(timers: readonly Timer[]): Timer[] {
   return timers
     .filter(isActiveTimer)
-    .map((timer) => ({ timer, endTime: getEndTime(timer) }))
-    .sort(
-      (first, second) =>
-        first.endTime - second.endTime || first.timer.remainingSec - second.timer.remainingSec,
-    )
+    .map((timer) => ({
+      timer,
+      endTime: getEndTime(timer),
+      pausedSec: timer.state === 'paused' ? timer.remainingSec : 0,
+    }))
+    .sort((first, second) => first.endTime - second.endTime || first.pausedSec - second.pausedSec)
     .map(({ timer }) => timer);
 }

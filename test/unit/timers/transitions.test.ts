@@ -77,6 +77,17 @@ test('active timers are listed as done, then running, then paused, each soonest 
   ]);
 });
 
+test('timers with the same end keep their order when they expire', () => {
+  const timers = [
+    createRunningTimer(60, 'first'),
+    createTimer('second', { label: 'Wash', durationSec: 10, colorIndex: 0 }, 50_000),
+  ];
+  for (const now of [50_000, 60_000]) {
+    const listedTimers = listActiveTimers(timers.map((timer) => expireTimer(timer, now)));
+    expect(listedTimers.map(({ id }) => id)).toEqual(['first', 'second']);
+  }
+});
+
 test.each([
   [-30, 'just now'],
   [0.9, 'just now'],
