@@ -75,9 +75,16 @@ async function readPermission(
 
 /** Leaves out notifications that belong to no timer, such as the ongoing one on Android's lock screen. */
 function readTimerNotifications(requests: Notifications.NotificationRequest[]): TimerNotification[] {
-  return requests.flatMap(({ identifier, content: { data } }) =>
+  return requests.flatMap(({ identifier, content: { data, title } }) =>
     typeof data?.fireTime === 'number'
-      ? [{ timerId: identifier, fireTime: data.fireTime, hasVibration: Boolean(data.hasVibration) }]
+      ? [
+          {
+            timerId: identifier,
+            fireTime: data.fireTime,
+            hasVibration: Boolean(data.hasVibration),
+            title: title ?? '',
+          },
+        ]
       : [],
   );
 }

@@ -8,10 +8,10 @@ export interface TimerNotification {
   /** Epoch milliseconds, on a whole second. */
   fireTime: number;
   hasVibration: boolean;
+  title: string;
 }
 
 export interface NotificationRequest extends TimerNotification {
-  title: string;
   body: string;
 }
 

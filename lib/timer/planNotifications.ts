@@ -42,19 +42,17 @@ export function planNotifications(state: NotificationState, now: number): Notifi
   );
   const selectedTimers = upcomingTimers.slice(0, Math.max(0, state.maxScheduledCount - retainedIds.length));
   const expectedIds = new Set([...retainedIds, ...selectedTimers.map(({ id }) => id)]);
-  const unchangedIds = new Set(
-    listTimerIds(
-      scheduled.filter(
-        (entry) => isScheduleTrusted && isCurrent(entry) && entry.hasVibration === hasVibration,
-      ),
-    ),
-  );
+  const trustedEntries = new Map(isScheduleTrusted ? scheduled.map((entry) => [entry.timerId, entry]) : []);
+  const isScheduled = ({ timerId, fireTime, title }: NotificationRequest) => {
+    const entry = trustedEntries.get(timerId);
+    return entry?.fireTime === fireTime && entry.title === title && entry.hasVibration === hasVibration;
+  };
 
   return {
     cancelIds: isComplete ? listTimerIds(scheduled).filter((timerId) => !expectedIds.has(timerId)) : [],
     dismissIds: isComplete ? listTimerIds(delivered.filter((entry) => !isCurrent(entry))) : [],
     requests: selectedTimers
-      .filter(({ id }) => !unchangedIds.has(id))
-      .map((timer) => createNotificationRequest(timer, hasVibration)),
+      .map((timer) => createNotificationRequest(timer, hasVibration))
+      .filter((request) => !isScheduled(request)),
   };
 }

@@ -26,8 +26,13 @@ jest.mock('expo-notifications', () => ({
 }));
 
 const IS_ANDROID = Platform.OS === 'android';
-const NOTIFICATION = { timerId: 'spin', fireTime: 1_799_328_060_000, hasVibration: true };
-const REQUEST = { ...NOTIFICATION, title: 'Spin is done', body: '1 min timer' };
+const NOTIFICATION = {
+  timerId: 'spin',
+  fireTime: 1_799_328_060_000,
+  hasVibration: true,
+  title: 'Spin is done',
+};
+const REQUEST = { ...NOTIFICATION, body: '1 min timer' };
 const VIBRATION_PATTERN = [0, 800, 480, 800, 480, 800];
 
 beforeEach(() => {

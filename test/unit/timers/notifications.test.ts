@@ -59,6 +59,15 @@ test('of 100 timers the soonest 64 are scheduled, and each of the 100 is deliver
   expect(app.system.deliveryLog.map(({ title }) => title)).toEqual(expectedTitles);
 });
 
+test('a notification follows the new label of a timer that Undo has renamed', async () => {
+  const app = await launchTimers();
+  app.stores.timers.cancelTimer(await app.startTimer('Spin', 60));
+  const pendingStart = app.startTimer('Spin', 30);
+  app.pressUndo();
+  await pendingStart;
+  expect(listTitles(app)).toEqual(['Spin (2) is done', 'Spin is done']);
+});
+
 test('a launch after a force-stop restores the alarms that are still listed', async () => {
   const app = await launchTimers();
   app.system.disarmedIds.add(await app.startTimer('Spin', 60));
