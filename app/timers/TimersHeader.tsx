@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -12,23 +11,22 @@ import { createPresetRequest, type QuickPreset } from '@/lib/timer/preset';
 
 const TILE_ACTIONS = [{ name: 'edit', label: 'Edit' }];
 
+/** While `choosing`, a tap edits a preset as a long press does. `editing` without a preset makes a new one. */
+export type EditorState = { mode: 'closed' | 'choosing' } | { mode: 'editing'; preset?: QuickPreset };
+
 interface TimersHeaderProps {
-  /** Called without a preset for New. */
-  onEdit(preset?: QuickPreset): void;
+  isChoosing: boolean;
+  onEditorChange(editor: EditorState): void;
 }
 
-/** The title and the presets. Edit makes the next tap edit a preset, as a long press does. */
-export function TimersHeader({ onEdit }: TimersHeaderProps) {
+/** The title and the presets. */
+export function TimersHeader({ isChoosing, onEditorChange }: TimersHeaderProps) {
   const { timers, settings } = useStores();
   const presets = usePresets();
   const runningCount = useTimerCount('running');
   const columnCount = usePresetColumnCount(presets);
-  const [isChoosing, setIsChoosing] = useState(false);
 
-  const openEditor = (preset?: QuickPreset) => {
-    setIsChoosing(false);
-    onEdit(preset);
-  };
+  const openEditor = (preset?: QuickPreset) => onEditorChange({ mode: 'editing', preset });
   const handleLongPress = (preset: QuickPreset) => {
     settings.playHaptic('heavy');
     openEditor(preset);
@@ -56,7 +54,7 @@ export function TimersHeader({ onEdit }: TimersHeaderProps) {
               variant={isChoosing ? 'inverted' : 'secondary'}
               size="small"
               maxScale={1.3}
-              onPress={() => setIsChoosing(!isChoosing)}
+              onPress={() => onEditorChange({ mode: isChoosing ? 'closed' : 'choosing' })}
             />
           )
         }

@@ -9,11 +9,10 @@ import { TimerCard } from '@/components/timers/TimerCard';
 import { useTabBarClearance } from '@/hooks/useTabBar';
 import { useActiveTimerIds } from '@/hooks/useTimers';
 import { useViewport } from '@/hooks/useViewport';
-import type { QuickPreset } from '@/lib/timer/preset';
 
 import { AlarmWarning } from './AlarmWarning';
 import { PresetSheet } from './PresetSheet';
-import { TimersHeader } from './TimersHeader';
+import { type EditorState, TimersHeader } from './TimersHeader';
 import { useHeldOrder } from './useHeldOrder';
 
 /** With the 6 pt around each card, this makes the screen's 16 pt margin. */
@@ -28,7 +27,8 @@ export function TimersScreen() {
   const [visibleIds, holdOrder] = useHeldOrder(activeIds);
   const columnCount = useViewport().isWide ? 2 : 1;
   const paddingBottom = useTabBarClearance();
-  const [editor, setEditor] = useState<{ preset?: QuickPreset } | null>(null);
+  const [editor, setEditor] = useState<EditorState>({ mode: 'closed' });
+  const isChoosing = editor.mode === 'choosing';
   const isEmpty = activeIds.length === 0;
   // The empty state is taller than a card, so it can replace a single one at once.
   const timerIds = isEmpty && visibleIds.length === 1 ? activeIds : visibleIds;
@@ -50,7 +50,7 @@ export function TimersScreen() {
         )}
         ListHeaderComponent={
           <View style={{ marginHorizontal: -LIST_PADDING }}>
-            <TimersHeader onEdit={(preset) => setEditor({ preset })} />
+            <TimersHeader isChoosing={isChoosing} onEditorChange={setEditor} />
             <View className="gap-3 px-4 py-3">
               <AlarmWarning />
               {timerIds.length > 0 && <SectionLabel>Running</SectionLabel>}
@@ -68,7 +68,9 @@ export function TimersScreen() {
         }
       />
       <StatusBarScrim />
-      {editor && <PresetSheet preset={editor.preset} onClose={() => setEditor(null)} />}
+      {editor.mode === 'editing' && (
+        <PresetSheet preset={editor.preset} onClose={() => setEditor({ mode: 'closed' })} />
+      )}
     </View>
   );
 }

@@ -38,8 +38,8 @@ function TimerChip({ timerId, onOpen }: { timerId: string; onOpen(timerId: strin
         {timer.label}
       </Text>
       {isDone ? (
-        <Text {...CHIP_TEXT} variant="body" color="background">
-          Done
+        <Text {...CHIP_TEXT} color="background">
+          is done
         </Text>
       ) : (
         <Countdown {...CHIP_TEXT} timer={timer} color={color} />
