@@ -36,15 +36,15 @@ export function CodeDialog({ protocol, parts, onClose }: ProtocolCode & { onClos
       className="border border-border bg-surface text-text"
       onClose={onClose}
     >
-      <div className="flex max-md:flex-col">
+      <div className="flex max-w-full portrait:w-[min(100dvh-240px,720px)] portrait:flex-col">
         {/* The code takes the initial focus, so that a short window does not scroll it away. */}
         <div
           tabIndex={-1}
-          className="bg-paper grid shrink-0 place-items-center outline-none md:w-[min(100dvh-48px,100vw-368px,840px)]"
+          className="bg-paper grid shrink-0 place-items-center outline-none landscape:w-[min(100dvh-48px,100vw-368px,840px)]"
         >
           <QrCode text={parts[partIndex] ?? ''} label={`Code for ${protocol.title}`} />
         </div>
-        <div className="flex flex-col gap-5 p-6 md:w-80">
+        <div className="flex flex-col gap-5 p-6 landscape:w-80">
           <div>
             <p className="text-caption text-textMuted">
               {formatCount(protocol.steps.length, 'step')} · Version {protocol.version}
@@ -59,7 +59,7 @@ export function CodeDialog({ protocol, parts, onClose }: ProtocolCode & { onClos
               : 'Then point the camera at the code.'}
           </p>
           {partCount > 1 && (
-            <div className="flex flex-col gap-3 max-md:order-first">
+            <div className="flex flex-col gap-3 portrait:order-first">
               <p className="text-heading tabular-nums">
                 Part {partIndex + 1} of {partCount}
               </p>

@@ -16,7 +16,7 @@ export function QrCode({ text, label }: { text: string; label: string }) {
       data-testid="protocol-code"
       viewBox={`${-QUIET_ZONE_WIDTH} ${-QUIET_ZONE_WIDTH} ${totalSize} ${totalSize}`}
       shapeRendering="crispEdges"
-      className="bg-paper fill-ink aspect-square w-full max-w-[calc(100dvh-48px)] forced-color-adjust-none"
+      className="bg-paper fill-ink aspect-square w-full forced-color-adjust-none"
     >
       <path d={path} />
     </svg>

@@ -22,6 +22,7 @@ test('pasted text reaches the phone as a code, and its run comes back as a noteb
   }
   await pressButton(desktopPage, 'Done');
 
+  await phonePage.bringToFront();
   await camera.showImages(screenshots);
   await phonePage.clock.install({ time: '2027-01-07T13:20:00Z' });
   await openProtocols(phonePage);
@@ -45,6 +46,7 @@ test('pasted text reaches the phone as a code, and its run comes back as a noteb
   const exportPath = testInfo.outputPath(download.suggestedFilename());
   await download.saveAs(exportPath);
 
+  await desktopPage.bringToFront();
   await pressButton(desktopPage, 'Open a run');
   await desktopPage.locator('input[type=file]').setInputFiles(exportPath);
   const entry = desktopPage.getByRole('article');

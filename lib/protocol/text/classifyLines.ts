@@ -23,6 +23,18 @@ function measureIndent(line: string): number {
   return line.slice(0, line.length - line.trimStart().length).replaceAll('\t', ' '.repeat(TAB_WIDTH)).length;
 }
 
+/** Restores the line breaks of a numbered list that was pasted as one line. */
+function splitInlineList(line: string): string[] {
+  let itemNumber = Number(/^\s*(\d{1,3})[.)] /.exec(line)?.[1]);
+  return line
+    .replace(/(?<=\.) (?=(\d{1,3})[.)] \p{Lu})/gu, (space, label: string) => {
+      if (Number(label) !== itemNumber + 1) return space;
+      itemNumber += 1;
+      return '\n';
+    })
+    .split('\n');
+}
+
 function countFrontMatterLines(lines: readonly string[]): number {
   const start = lines.findIndex(Boolean);
   return lines[start] === '---' && /^\w+:/.test(lines[start + 1] ?? '')
@@ -48,7 +60,10 @@ function readDirective(name: string, argument: string): Pick<Block, 'kind' | 'te
 /** Returns one block for each line of normalized `text` that has content. Inline markup is kept. */
 export function classifyLines(text: string): Block[] {
   // A `>` before a number means "more than" and is not a Markdown quote.
-  const rawLines = text.split('\n').map((line) => line.replace(/^(\s*)> ?(?=[^\d\s=])/, '$1'));
+  const rawLines = text
+    .split('\n')
+    .flatMap(splitInlineList)
+    .map((line) => line.replace(/^(\s*)> ?(?=[^\d\s=])/, '$1'));
   const lines = rawLines.map((line) => line.trim());
   const contentLines = lines.map((line) => (MARKUP_LINE.test(line) ? '' : line));
   const markers = findListMarkers(contentLines);

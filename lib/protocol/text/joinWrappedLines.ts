@@ -52,7 +52,7 @@ function isContinuation(line: Block, { firstLine, previousText, nextLine, wrapWi
     const isUnmarkedList = firstLine.kind === 'paragraph' && startsWithVerb(text);
     return !(isUnmarkedList && (startsInLowerCase(firstLine.text) || previousText.length < MIN_WRAP_WIDTH));
   }
-  if (classifySection(text)) return false;
+  if (classifySection(text) || (endsSentence(previousText) && /^Page \d/.test(text))) return false;
 
   const isPreviousLineFull =
     measureText(`${previousText} ${text.split(' ', 1)[0]}`) >= wrapWidth * FULL_LINE_RATIO;
@@ -75,6 +75,9 @@ function concatenateLines(texts: readonly string[]): string {
       const ending = text.slice(-12);
       if (nextText === undefined) return text;
       if (/^(?:and|or) /.test(nextText)) return `${text} `;
+      const isStepName =
+        index === 0 && /^[\p{L} ]{1,20}$/u.test(text) && !startsWithVerb(text) && !endsMidSentence(text);
+      if (isStepName && !startsInLowerCase(nextText) && startsWithVerb(nextText)) return `${text}\n`;
       const isSplitWord = /\p{Ll}-$/u.test(ending) && startsInLowerCase(nextText);
       if (isSplitWord && !COMPOUND_START.test(ending) && !COMPOUND_END.test(nextText))
         return text.slice(0, -1);

@@ -197,6 +197,20 @@ describe('structure', () => {
     ]);
   });
 
+  test('reads a numbered list that has lost its line breaks', () => {
+    expect(getStepTexts(NUMBERED_STEPS.replaceAll('\n', ' '))).toEqual(STEP_TEXTS);
+  });
+
+  test('keeps the name of a step on its own line', () => {
+    expect(getStepTexts('Step 1: Lysis\nAdd buffer.')).toEqual(['Lysis\nAdd buffer.']);
+  });
+
+  test('leaves out a page footer', () => {
+    const text = NUMBERED_STEPS.replace('\n', '\nPage 1 of 2\n');
+    expect(getStepTexts(text)).toEqual(STEP_TEXTS);
+    expect(getExcludedTexts(text)).toEqual(['Page 1 of 2']);
+  });
+
   test('makes a step of a warning that precedes the list', () => {
     expect(getStepTexts(`Heat shock\n\nCaution: wear gloves.\n\n${NUMBERED_STEPS}`)).toEqual([
       'Caution: wear gloves.',
