@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { useActiveTimer, useActiveTimerIds } from '@/hooks/useTimers';
@@ -39,7 +39,7 @@ function TimerChip({ timerId, onOpen }: { timerId: string; onOpen(timerId: strin
       </Text>
       {isDone ? (
         <Text {...CHIP_TEXT} color="background">
-          is done
+          Done
         </Text>
       ) : (
         <Countdown {...CHIP_TEXT} timer={timer} color={color} />
@@ -53,9 +53,16 @@ export function TimerChipStrip() {
   const timerIds = useActiveTimerIds();
   const [openTimerId, setOpenTimerId] = useState<string | null>(null);
   const [arePresetsOpen, setArePresetsOpen] = useState(false);
+  const listRef = useRef<FlatList<string>>(null);
+  const closePresets = () => {
+    setArePresetsOpen(false);
+    // Reaching the last chip may have scrolled the soonest timer out of view.
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  };
   return (
     <View role="group" aria-label="Running timers" className="h-12">
       <FlatList
+        ref={listRef}
         horizontal
         data={timerIds}
         keyExtractor={(timerId) => timerId}
@@ -77,7 +84,7 @@ export function TimerChipStrip() {
         }
       />
       {openTimerId !== null && <TimerSheet timerIds={[openTimerId]} onClose={() => setOpenTimerId(null)} />}
-      {arePresetsOpen && <QuickTimerSheet onClose={() => setArePresetsOpen(false)} />}
+      {arePresetsOpen && <QuickTimerSheet onClose={closePresets} />}
     </View>
   );
 }

@@ -274,7 +274,7 @@ test('chips start and control timers during a run, and a bounced tap does not re
   await pressButton(sheet, 'Pause');
   await pressButton(sheet, 'Close');
   await page.clock.fastForward(60_000);
-  await expect(strip).toContainText(/Spin.*is done.*Block/);
+  await expect(strip).toContainText(/SpinDone.*Block/);
   await page.getByRole('button', { name: 'Spin is done' }).click();
   await pressButton(sheet, 'Close');
   await auditScreen(page, 'timers-chips');
