@@ -15,3 +15,11 @@ export function expectPublishedValue(value, publishedText) {
   const expectedValue = createQuantity(digits, unit).value.mul(getPowerOfTen(Number(exponent)));
   expect(value.div(resolution).round().mul(resolution).toString(30)).toBe(expectedValue.toString(30));
 }
+
+/** Asserts each published value in the nested `expected` against `values`. A null marks an unpublished value. */
+export function expectPublishedValues(values, expected) {
+  for (const [name, published] of Object.entries(expected)) {
+    if (typeof published === 'string') expectPublishedValue(values[name], published);
+    else if (published !== null) expectPublishedValues(values[name], published);
+  }
+}
