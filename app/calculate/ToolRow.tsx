@@ -4,6 +4,7 @@ import type { IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { useStores } from '@/hooks/useStores';
 import { useToolInputs } from '@/hooks/useToolInputs';
+import { useViewport } from '@/hooks/useViewport';
 import type { CellCount } from '@/lib/calculators/cellCount/cellCount';
 import { summarizeCellCount } from '@/lib/calculators/cellCount/describeCellCount';
 import { summarizeMasterMix } from '@/lib/calculators/masterMix/describeMasterMix';
@@ -67,7 +68,11 @@ export const TOOL_ROWS: readonly ToolRowDefinition[] = [
   },
 ];
 
+/** In two columns, a row is as tall as the Dilution card. */
+const WIDE_ROW_STYLE = { minHeight: 116 };
+
 export function ToolRow({ row, onPress }: { row: ToolRowDefinition; onPress(): void }) {
+  const { isWide } = useViewport();
   const inputs = useToolInputs(row.tool);
   const savedCounts = useStore(useStores().cellCounts, (state) => state.records);
   return (
@@ -77,6 +82,7 @@ export function ToolRow({ row, onPress }: { row: ToolRowDefinition; onPress(): v
       iconColor={row.iconColor}
       title={row.title}
       subtitle={row.summarizeResult(inputs, savedCounts) ?? row.purpose}
+      style={isWide && WIDE_ROW_STYLE}
       onPress={onPress}
     />
   );

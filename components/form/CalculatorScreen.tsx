@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 
 import { FormContext } from '@/hooks/useForm';
 import { useStores } from '@/hooks/useStores';
@@ -11,6 +11,7 @@ import { IconButton } from '../IconButton';
 import { StackScreen } from '../StackScreen';
 import { FormScrollView } from './FormScrollView';
 import { KeypadDock } from './KeypadDock';
+import { TrackedScrollView } from './TrackedScrollView';
 
 interface CalculatorScreenProps {
   title: string;
@@ -59,12 +60,12 @@ export function CalculatorScreen({
               {footer}
             </FormScrollView>
             {isWide && (
-              <ScrollView className="flex-1" keyboardShouldPersistTaps="always">
+              <TrackedScrollView>
                 <View className="gap-2.5 pr-4 pt-2" style={{ paddingBottom }}>
                   {result}
                   {details}
                 </View>
-              </ScrollView>
+              </TrackedScrollView>
             )}
           </View>
         </KeyboardAvoidingView>

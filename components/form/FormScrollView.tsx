@@ -1,9 +1,11 @@
 import { type ReactNode, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 
 import { useIsKeypadOpen } from '@/hooks/useForm';
 import { RevealViewContext } from '@/hooks/useRevealedView';
 import { useTabBarClearance } from '@/hooks/useTabBar';
+
+import { TrackedScrollView } from './TrackedScrollView';
 
 const REVEAL_MARGIN = 8;
 
@@ -52,13 +54,10 @@ export function FormScrollView({ header, pinned, hasTabBar = true, children }: F
   };
 
   return (
-    <ScrollView
+    <TrackedScrollView
       ref={scrollRef}
-      className="flex-1"
       contentContainerStyle={{ paddingBottom: isKeypadOpen || !hasTabBar ? REVEAL_MARGIN : tabBarClearance }}
-      keyboardShouldPersistTaps="always"
       stickyHeaderIndices={isKeypadOpen ? [1] : []}
-      scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => updateMetrics({ scrollOffset: nativeEvent.contentOffset.y })}
       onLayout={({ nativeEvent }) => updateLayout({ viewportHeight: nativeEvent.layout.height })}
     >
@@ -79,6 +78,6 @@ export function FormScrollView({ header, pinned, hasTabBar = true, children }: F
       <View ref={bodyRef} collapsable={false} className="gap-1.5 px-4">
         <RevealViewContext value={revealField}>{children}</RevealViewContext>
       </View>
-    </ScrollView>
+    </TrackedScrollView>
   );
 }

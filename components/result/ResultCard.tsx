@@ -25,8 +25,8 @@ export function ResultCard({ summary, caption, warning, children }: ResultCardPr
     <View className="overflow-hidden rounded-[20px] bg-surface">
       <View aria-live="polite" className="px-4" style={{ minHeight }}>
         <GradientFill gradient="result" />
-        <View className="grow justify-center pb-1 pt-3">{summary}</View>
-        <View className="min-h-[52px] flex-row items-center gap-2 border-t border-text/25 py-1">
+        <View className="grow justify-center pb-0.5 pt-2.5">{summary}</View>
+        <View className="min-h-[51px] flex-row items-center gap-2 border-t border-text/25 py-1">
           {warning && <Icon name="warning" size={18} color="warning" />}
           <Text
             role={warning ? 'alert' : undefined}

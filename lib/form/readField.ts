@@ -69,6 +69,20 @@ export function readFieldEntry(entry: FieldEntry, field: FieldDefinition): Field
   return { status: 'invalid', message, ...unparsed };
 }
 
+/** The last reading of each field. A keystroke changes one field, so the others are not parsed again. */
+const readingCache = new WeakMap<FieldDefinition, FieldEntry & { reading: FieldReading }>();
+
 export function readField(inputs: FormInputs, field: FieldDefinition): FieldReading {
-  return readFieldEntry(getFieldEntry(inputs, field), field);
+  const entry = getFieldEntry(inputs, field);
+  const cached = readingCache.get(field);
+  if (
+    cached?.text === entry.text &&
+    cached.unit === entry.unit &&
+    cached.knownSeparator === entry.knownSeparator
+  ) {
+    return cached.reading;
+  }
+  const reading = readFieldEntry(entry, field);
+  readingCache.set(field, { ...entry, reading });
+  return reading;
 }

@@ -18,11 +18,21 @@ function getDecimalExponent(value: Fraction): number {
   return value.lt(getPowerOfTen(estimate)) ? estimate - 1 : estimate;
 }
 
+/** Returns `digitCount` digits, halves rounded up, and the exponent of the first. Requires `value` > 0. */
+function getSignificantDigits(value: Fraction, digitCount: number): { digits: string; exponent: number } {
+  const exponent = getDecimalExponent(value);
+  const step = getPowerOfTen(exponent - digitCount + 1);
+  // Integer division avoids the reduction to lowest terms that each `Fraction` operation performs.
+  const divisor = value.d * step.n;
+  const digits = ((2n * value.n * step.d + divisor) / (2n * divisor)).toString();
+  return { digits: digits.slice(0, digitCount), exponent: exponent + digits.length - digitCount };
+}
+
 /** Rounds to `digitCount` significant figures, halves up. Requires `value` ≥ 0. */
 export function roundSignificant(value: Fraction, digitCount = DISPLAY_DIGIT_COUNT): Fraction {
   if (value.n === 0n) return value;
-  const step = getPowerOfTen(getDecimalExponent(value) - digitCount + 1);
-  return value.div(step).add(1, 2).floor().mul(step);
+  const { digits, exponent } = getSignificantDigits(value, digitCount);
+  return getPowerOfTen(exponent - digitCount + 1).mul(BigInt(digits));
 }
 
 /** Rounds up to the displayed significant figures, for a lower bound that must hold as displayed. Requires `value` > 0. */
@@ -42,9 +52,7 @@ function formatPositional(digits: string, exponent: number): string {
 /** Formats to `digitCount` significant figures, in scientific notation below 0.001 and from 10⁵. Requires `value` ≥ 0. */
 export function formatNumber(value: Fraction, digitCount = DISPLAY_DIGIT_COUNT): FormattedNumber {
   if (value.n === 0n) return { text: '0', clipboardText: '0' };
-  const rounded = roundSignificant(value, digitCount);
-  const exponent = getDecimalExponent(rounded);
-  const digits = rounded.div(getPowerOfTen(exponent - digitCount + 1)).n.toString();
+  const { digits, exponent } = getSignificantDigits(value, digitCount);
   const mantissa = `${digits[0]}.${digits.slice(1, DISPLAY_DIGIT_COUNT)}${digits.slice(DISPLAY_DIGIT_COUNT).replace(/0+$/, '')}`;
   const positional = formatPositional(digits, exponent);
   return {

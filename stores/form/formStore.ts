@@ -18,12 +18,14 @@ import { MAX_INPUT_LENGTH } from '@/lib/quantity/parseQuantity';
 import type { Unit } from '@/lib/quantity/units';
 import type { Services } from '@/services';
 
+import { debounceInputSource } from './debounceInputSource';
 import type { InputSource } from './inputSource';
 
 /** Selection events this soon after the store set the selection are caused by that change, not by the user. */
 const SELECTION_LOCK_MS = 300;
 /** A longer paste is cut to this length, at which it is still refused as too long. */
 const MAX_STORED_LENGTH = MAX_INPUT_LENGTH * 5;
+const TYPING_PAUSE_MS = 300;
 
 export type FocusSelector = (inputs: FormInputs) => FieldDefinition | undefined;
 
@@ -38,6 +40,8 @@ export interface FormState {
 
 export interface FormStore extends StoreApi<FormState> {
   source: InputSource;
+  /** Notifies once typing pauses, for results that are off screen. */
+  debouncedSource: InputSource;
   /** Opens the keypad on `field` and selects its text, or closes the keypad if `field` is undefined. */
   focusField(field: FieldDefinition | undefined): void;
   /** Focuses the first empty required field, or closes the keypad if there is none. */
@@ -155,6 +159,7 @@ export function createFormStore(
   return {
     ...store,
     source,
+    debouncedSource: debounceInputSource(source, clock, TYPING_PAUSE_MS),
     focusField,
     blurField,
     setUnit,

@@ -110,9 +110,17 @@ test('names the allowed range after blur', async ({ page }) => {
   await expectRangeError(page, 'extraPct', '51', '0 to 50%');
 });
 
-test('takes at most 30 components', async ({ page }) => {
+test('takes at most 30 components, which stay editable and current as they scroll into view', async ({
+  page,
+}) => {
   const addButton = page.getByLabel('Add component');
   for (let rowCount = 1; rowCount < 30; rowCount += 1) await addButton.click();
   await expect(page.getByTestId('input-stockConcentration-29')).toBeFocused();
   await expect(addButton).toBeDisabled();
+  await fillFields(page, { 'stockConcentration-29': '10', 'finalConcentration-29': '1' });
+  await fillFields(page, { reactionCount: '10', reactionVolume: '20' });
+  await expectResults(page, { 'totalVolume-29': '22 µL' });
+  await expect(page.getByTestId('input-stockConcentration-29')).toHaveCount(0);
+  await addButton.scrollIntoViewIfNeeded();
+  await expect(page.getByTestId('input-stockConcentration-29')).toHaveValue('10');
 });

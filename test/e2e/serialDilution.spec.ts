@@ -41,6 +41,8 @@ test('shows true values for 24 tubes at 1000-fold, and flags the small transfer'
   await expect(page.getByText('The transfer is below your 0.5 µL minimum')).toBeVisible();
   await expectCopiedResult(page, 'concentration-23', '1.00e-60');
   await auditScreen(page, 'serial-24-tubes');
+  await fillFields(page, { startConcentration: '2 M' });
+  await expectResults(page, { 'concentration-23': '2.00 × 10⁻⁶⁰ pM' });
 });
 
 test('names the allowed range after blur', async ({ page }) => {

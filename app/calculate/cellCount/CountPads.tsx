@@ -24,7 +24,7 @@ function PadTally({ kind }: { kind: CellKind }) {
     const { squares, currentIndex } = readCountDraft(inputs);
     return squares[currentIndex]?.[kind] ?? 0;
   });
-  const fontSize = useViewport().height < 700 ? 52 : 68;
+  const fontSize = useViewport().height < 700 ? 46 : 68;
   return (
     <Text variant="display" fontSize={fontSize * Math.min(1, 2.5 / String(tally).length)} isNumeric>
       {tally}

@@ -27,7 +27,7 @@ export function NewCountButton() {
       {unsavedTapCount > 0 && (
         <Dialog
           title="Discard this count?"
-          message={`A new count clears ${formatCount(unsavedTapCount, 'cell')} that you haven’t saved.`}
+          message={`Starting again clears ${formatCount(unsavedTapCount, 'unsaved tap')}.`}
           actions={[{ label: 'Discard', variant: 'danger', onPress: cellCounter.startNewCount }]}
           onClose={() => setUnsavedTapCount(0)}
         />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { BoundResult } from '@/components/result/BoundResult';
+import { ResultRow } from '@/components/result/ResultRow';
 import { Text } from '@/components/Text';
 import { useFormSelector } from '@/hooks/useForm';
 import { useIsLargeText } from '@/hooks/useViewport';
@@ -18,7 +19,7 @@ const CELL_CLASS_NAMES = {
   stacked: { title: 'w-full pt-2', volume: 'grow basis-2/5 items-end justify-center' },
 };
 
-interface PipettingRowProps {
+interface PipettingCellsProps {
   title: string;
   /** The result names of the two volumes. */
   perReactionName: string;
@@ -50,11 +51,11 @@ export function PipettingHeader() {
   );
 }
 
-export function PipettingRow({ title, perReactionName, totalName, selectVolumes }: PipettingRowProps) {
+function PipettingCells({ title, perReactionName, totalName, selectVolumes }: PipettingCellsProps) {
   const classNames = useCellClassNames();
   const isBelowMinimum = useFormSelector((inputs) => selectVolumes(inputs)?.isBelowMinimum ?? false);
   return (
-    <View className={clsx(ROW_CLASS_NAME, 'border-t border-border')}>
+    <>
       <View className={classNames.title}>
         <Text maxScale={1.6}>{title}</Text>
         {isBelowMinimum && (
@@ -81,6 +82,14 @@ export function PipettingRow({ title, perReactionName, totalName, selectVolumes 
         className={classNames.volume}
         selectValue={(inputs) => formatOptionalVolume(selectVolumes(inputs)?.totalUl)}
       />
-    </View>
+    </>
+  );
+}
+
+export function PipettingRow({ index = 0, ...cellProps }: PipettingCellsProps & { index?: number }) {
+  return (
+    <ResultRow index={index} className={clsx(ROW_CLASS_NAME, 'border-t border-border')}>
+      <PipettingCells {...cellProps} />
+    </ResultRow>
   );
 }

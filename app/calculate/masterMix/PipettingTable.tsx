@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
@@ -17,17 +18,18 @@ function selectSolvedMix(inputs: FormInputs): SolvedMix | undefined {
   return outcome.status === 'solved' ? outcome : undefined;
 }
 
-function ComponentRow({ index }: { index: number }) {
+const ComponentRow = memo(function ComponentRow({ index }: { index: number }) {
   const name = useFormSelector((inputs) => getComponentName(inputs, index));
   return (
     <PipettingRow
+      index={index}
       title={name}
       perReactionName={`volumePerReaction-${index}`}
       totalName={`totalVolume-${index}`}
       selectVolumes={(inputs) => evaluateMasterMix(inputs).components[index]?.volumes}
     />
   );
-}
+});
 
 function WellInstruction() {
   return (

@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { BoundResult } from '@/components/result/BoundResult';
 import { InstructionPart } from '@/components/result/InstructionPart';
+import { ResultRow } from '@/components/result/ResultRow';
 import { TubeStep } from '@/components/result/TubeStep';
 import { Text } from '@/components/Text';
 import { useFormSelector } from '@/hooks/useForm';
@@ -54,7 +55,7 @@ function TubeRow({ index }: { index: number }) {
     />
   );
   return (
-    <View className={ROW_CLASS_NAME}>
+    <ResultRow index={index} className={ROW_CLASS_NAME}>
       <TubeStep
         title={`Tube ${index + 1}`}
         strength={FADE_PER_TUBE ** (index + 1)}
@@ -75,7 +76,7 @@ function TubeRow({ index }: { index: number }) {
           />
         </InstructionPart>
       </TubeStep>
-    </View>
+    </ResultRow>
   );
 }
 

@@ -8,7 +8,7 @@ export const NEUBAUER_SQUARE_FACTOR = 10_000;
 
 export const SQUARE_COUNT_FIELD: FieldDefinition = {
   name: 'squareCount',
-  label: 'Squares',
+  label: 'Total squares',
   prompt: 'Enter the number of squares',
   units: [''],
   defaultText: String(DEFAULT_SQUARE_COUNT),
