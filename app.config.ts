@@ -6,6 +6,8 @@ import { colors } from './lib/theme';
 import { version } from './package.json';
 
 const APPLICATION_ID = 'app.meniscus.bench';
+/** The camera and audio libraries link microphone APIs, for which the App Store requires a usage description. */
+const MICROPHONE_USAGE = 'Meniscus never records sound and does not need the microphone.';
 
 export default {
   name: 'Meniscus',
@@ -17,9 +19,25 @@ export default {
   userInterfaceStyle: 'dark',
   backgroundColor: colors.background,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    // Buttons in a Live Activity need iOS 17.
+    deploymentTarget: '17.0',
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    infoPlist: { NSSupportsLiveActivities: true },
+  },
   android: {
     package: APPLICATION_ID,
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -33,6 +51,28 @@ export default {
       'expo-splash-screen',
       { image: './assets/adaptive-icon.png', imageWidth: 260, backgroundColor: colors.background },
     ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Meniscus uses the camera only to scan protocol codes from your desktop.',
+        microphonePermission: MICROPHONE_USAGE,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-audio',
+      { microphonePermission: MICROPHONE_USAGE, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    './plugins/withoutPushEntitlement.ts',
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: colors.primary, sounds: ['./assets/timer_done.wav'] },
+    ],
+    '@bacons/apple-targets',
+    './plugins/withWidgetSources.ts',
+    ['./plugins/withNextStepShortcut.ts', { applicationId: APPLICATION_ID }],
+    './plugins/withOfflineRelease.ts',
+    './plugins/withoutDataExtraction.ts',
     './plugins/withStorageCapacity.ts',
   ],
 } satisfies ExpoConfig;
