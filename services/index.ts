@@ -1,6 +1,7 @@
 import type { BackButtonService } from './backButton';
 import type { ClipboardService } from './clipboard';
 import type { ClockService } from './clock';
+import type { ExactAlarmService } from './exactAlarms';
 import type { FileSharingService } from './fileSharing';
 import type { HapticsService } from './haptics';
 import type { IdService } from './ids';
@@ -21,6 +22,7 @@ export interface Services {
   backButton: BackButtonService;
   clipboard: ClipboardService;
   clock: ClockService;
+  exactAlarms: ExactAlarmService;
   fileSharing: FileSharingService;
   haptics: HapticsService;
   ids: IdService;

@@ -4,6 +4,7 @@ import type { Services } from '@/services';
 
 import { createCalculatorFeature } from './calculators/createCalculatorFeature';
 import type { Feature } from './feature';
+import { createLockScreenFeature } from './lockScreen/createLockScreenFeature';
 import { createNotificationPermissionStore } from './notificationPermissionStore';
 import { createRunFeature } from './runs/createRunFeature';
 import { createSettingsStore } from './settingsStore';
@@ -22,7 +23,13 @@ export function createStores(services: Services) {
   const calculator = createCalculatorFeature(context);
   const timer = createTimerFeature(context);
   const run = createRunFeature(context);
-  const features: Feature[] = [{ collections: [settings] }, calculator.feature, timer.feature, run.feature];
+  const features: Feature[] = [
+    { collections: [settings] },
+    calculator.feature,
+    timer.feature,
+    run.feature,
+    createLockScreenFeature(services, run.stores.runs, timer.stores.timers),
+  ];
 
   /** `resetCount` rises with each Delete all data, which remounts every screen. */
   const session = createStore(() => ({ resetCount: 0 }));

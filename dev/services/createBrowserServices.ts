@@ -3,12 +3,13 @@ import { deviceClipboard } from '@/services/clipboard';
 import { deviceClock } from '@/services/clock';
 import { deviceIds } from '@/services/ids';
 import { deviceLifecycle } from '@/services/lifecycle';
-import { unavailableLiveActivity } from '@/services/liveActivity';
 import { deviceLocale } from '@/services/locale';
 
 import { browserBackButton } from './backButton';
 import { browserHaptics, browserKeepAwake, browserSystemSettings } from './deviceEvents';
+import { browserExactAlarms } from './exactAlarms';
 import { createBrowserFileSharing } from './fileSharing';
+import { createBrowserLiveActivity } from './liveActivity';
 import { createBrowserNotifications } from './notifications';
 import { createBrowserScanner } from './scanner';
 import { createBrowserSound } from './sound';
@@ -24,12 +25,13 @@ export function createBrowserServices() {
     backButton: browserBackButton,
     clipboard: deviceClipboard,
     clock: deviceClock,
+    exactAlarms: browserExactAlarms,
     fileSharing: createBrowserFileSharing(),
     haptics: browserHaptics,
     ids: deviceIds,
     keepAwake: browserKeepAwake,
     lifecycle: deviceLifecycle,
-    liveActivity: unavailableLiveActivity,
+    liveActivity: createBrowserLiveActivity(),
     locale: deviceLocale,
     notifications: createBrowserNotifications(),
     scanner: createBrowserScanner(),

@@ -15,6 +15,7 @@ export function createFakeServices({ device = {}, clock = createFakeClock(), ...
     backButton: createEmitter(),
     clipboard: { copyText: jest.fn(async () => true) },
     clock,
+    exactAlarms: { isAllowed: () => true, openSettings: jest.fn(async () => {}) },
     fileSharing: { shareJsonFile: jest.fn(async () => {}), deleteFiles: jest.fn(async () => {}) },
     haptics: { playEffect: jest.fn() },
     ids: { createId: () => `id-${++idCount}` },
