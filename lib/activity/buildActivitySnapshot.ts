@@ -12,6 +12,8 @@ const MAX_STEP_LENGTH = 110;
 const MAX_TITLE_LENGTH = 32;
 const MAX_LABEL_LENGTH = 24;
 
+const STEP_BATCH_SIZE = 20;
+
 /** An absent part is unknown, because its collection has not loaded. */
 export interface ActivitySource {
   /** The active run, or null if there is none. */
@@ -24,25 +26,37 @@ const buildStep = ({ text }: Step, index: number): ActivityStep => ({
   speechText: `Step ${index + 1}. ${buildSpeechText(text)}`,
 });
 
+const buildRun = ({ id, protocol, currentStep, appliedEventIds }: Run): ActivityRun => ({
+  id,
+  title: truncateText(protocol.title, MAX_TITLE_LENGTH),
+  currentStep,
+  appliedEventIds,
+});
+
 const buildTimer = (timer: Timer): ActivityTimer => ({
   label: truncateText(timer.label, MAX_LABEL_LENGTH),
   endsAt: getEndTime(timer),
   color: getTimerColor(timer),
 });
 
-function buildRun({ id, protocol, currentStep, appliedEventIds }: Run, publishedRunId?: string): ActivityRun {
-  const run = { id, title: truncateText(protocol.title, MAX_TITLE_LENGTH), currentStep, appliedEventIds };
-  return id === publishedRunId ? run : { ...run, steps: protocol.steps.map(buildStep) };
-}
-
-/** Returns the known parts of `source` that differ by identity from `publishedSource`, or null if there are none. */
-export function buildActivitySnapshot(
+/**
+ * Resolves to the known parts of `source` that differ by identity from `publishedSource`, or null if there are none.
+ * Awaits `yieldThread` between batches of steps, so that a long protocol does not block input.
+ */
+export async function buildActivitySnapshot(
   { run, timers }: ActivitySource,
   publishedSource: ActivitySource = {},
-): ActivitySnapshot | null {
+  yieldThread?: () => Promise<void>,
+): Promise<ActivitySnapshot | null> {
   const snapshot: ActivitySnapshot = {};
-  if (run !== undefined && run !== publishedSource.run)
-    snapshot.run = run && buildRun(run, publishedSource.run?.id);
+  if (run !== undefined && run !== publishedSource.run) snapshot.run = run && buildRun(run);
+  if (run && snapshot.run && run.id !== publishedSource.run?.id) {
+    snapshot.run.steps = [];
+    for (const [index, step] of run.protocol.steps.entries()) {
+      if (index > 0 && index % STEP_BATCH_SIZE === 0) await yieldThread?.();
+      snapshot.run.steps.push(buildStep(step, index));
+    }
+  }
   if (timers && timers !== publishedSource.timers)
     snapshot.timers = listRunningTimers(timers).map(buildTimer);
   return Object.keys(snapshot).length > 0 ? snapshot : null;

@@ -8,7 +8,7 @@ import type { TimerStore } from '../timers/timerStore';
 
 /** Publishes the active run and the timers to the lock screen, and applies the events that come back. */
 export function createLockScreenFeature(
-  { lifecycle, liveActivity }: Services,
+  { clock, lifecycle, liveActivity }: Services,
   runs: RunStore,
   timers: TimerStore,
 ): Feature {
@@ -27,13 +27,25 @@ export function createLockScreenFeature(
     };
   }
 
+  /** Timeouts do not fire in the background, so leaving the app ends the wait. */
+  async function yieldThread(): Promise<void> {
+    if (!lifecycle.isForeground()) return;
+    await new Promise<void>((resolve) => {
+      const endWait = () => {
+        cancelWait();
+        resolve();
+      };
+      const cancelWait = combineSubscriptions([clock.setTimeout(endWait, 0), lifecycle.subscribe(endWait)]);
+    });
+  }
+
   const reconcileLockScreen = createReconciler('the lock screen', async () => {
     // Read before applying: native code may queue a further event at any moment, which must stay queued.
     const eventIds = runs.getState().status === 'ready' ? getPendingEventIds() : [];
     runs.applyPendingEvents();
 
     const source = readSource();
-    const snapshot = buildActivitySnapshot(source, publishedSource);
+    const snapshot = await buildActivitySnapshot(source, publishedSource, yieldThread);
     if (snapshot) await liveActivity.publishSnapshot(snapshot);
     publishedSource = source;
 

@@ -8,9 +8,9 @@ const run = createRun('run-1', createProtocol(['Add 5 µL.', 'Mix.']), 0);
 const startTimer = (label, durationSec, colorIndex = 0) =>
   createTimer(label, { label, durationSec, colorIndex }, 0);
 
-test("carries each step's text and speech, and the running timers soonest first", () => {
+test("carries each step's text and speech, and the running timers soonest first", async () => {
   const timers = [startTimer('Wash', 300, 1), pauseTimer(startTimer('Thaw', 10), 0), startTimer('Spin', 60)];
-  expect(buildActivitySnapshot({ run, timers })).toEqual({
+  expect(await buildActivitySnapshot({ run, timers })).toEqual({
     run: {
       id: 'run-1',
       title: 'Miniprep',
@@ -28,13 +28,13 @@ test("carries each step's text and speech, and the running timers soonest first"
   });
 });
 
-test('leaves out whatever is unknown or already published', () => {
+test('leaves out whatever is unknown or already published', async () => {
   const published = { run, timers: [] };
-  expect(buildActivitySnapshot({})).toBeNull();
-  expect(buildActivitySnapshot(published, published)).toBeNull();
-  expect(buildActivitySnapshot({ run, timers: [] }, published)).toStrictEqual({ timers: [] });
-  expect(buildActivitySnapshot({ ...published, run: null }, published)).toStrictEqual({ run: null });
-  expect(buildActivitySnapshot({ ...published, run: enterStep(run, 1, 0) }, published)).toStrictEqual({
+  expect(await buildActivitySnapshot({})).toBeNull();
+  expect(await buildActivitySnapshot(published, published)).toBeNull();
+  expect(await buildActivitySnapshot({ run, timers: [] }, published)).toStrictEqual({ timers: [] });
+  expect(await buildActivitySnapshot({ ...published, run: null }, published)).toStrictEqual({ run: null });
+  expect(await buildActivitySnapshot({ ...published, run: enterStep(run, 1, 0) }, published)).toStrictEqual({
     run: { id: 'run-1', title: 'Miniprep', currentStep: 1, appliedEventIds: [] },
   });
 });

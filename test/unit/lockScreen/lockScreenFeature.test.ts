@@ -178,6 +178,18 @@ describe('snapshots', () => {
     expect(liveActivity.getContent().step.text).toBe('Mix.');
   });
 
+  test('500 steps are prepared in batches, and at once when the phone locks', async () => {
+    const { services, stores, liveActivity } = await launchWithRun(createProtocol(Array(500).fill('Mix.')));
+    stores.runs.moveStep(1);
+    services.clock.advanceTime(0);
+    await flushPromises();
+    expect(liveActivity.getContent()).toBeNull();
+
+    services.lifecycle.setForeground(false);
+    await flushPromises();
+    expect(liveActivity.getContent().step).toMatchObject({ number: 2, count: 500 });
+  });
+
   test('a snapshot that could not be stored is sent again', async () => {
     const { services, stores } = await launchApp();
     const warn = jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
