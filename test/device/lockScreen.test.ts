@@ -19,7 +19,14 @@ jest.mock('expo', () => {
 });
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
 jest.mock('expo-audio', () => ({ setAudioModeAsync: async () => {}, createAudioPlayer: () => ({}) }));
-jest.mock('expo-notifications');
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler() {},
+  setNotificationChannelAsync() {},
+  AndroidAudioContentType: {},
+  AndroidAudioUsage: {},
+  AndroidImportance: {},
+  AndroidNotificationVisibility: {},
+}));
 jest.mock('expo-speech', () => ({ getAvailableVoicesAsync: async () => [{}] }));
 
 const isAndroid = Platform.OS === 'android';
