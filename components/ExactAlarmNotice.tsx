@@ -2,9 +2,7 @@ import { useSyncExternalStore } from 'react';
 
 import { useServices } from '@/hooks/useServices';
 
-import { Button } from './Button';
-import { Card } from './Card';
-import { Notice } from './Notice';
+import { SettingWarning } from './SettingWarning';
 
 /** Renders nothing unless Android refuses exact alarms. It checks again on each return to the app. */
 export function ExactAlarmNotice() {
@@ -12,16 +10,12 @@ export function ExactAlarmNotice() {
   const isAllowed = useSyncExternalStore(lifecycle.subscribe, exactAlarms.isAllowed);
   if (isAllowed) return null;
   return (
-    <Card className="gap-3 p-3.5">
-      <Notice tone="warning">
-        Timers may ring minutes late. Allow “Alarms & reminders” for Meniscus to fix this.
-      </Notice>
-      <Button
-        label="Allow alarms"
-        variant="secondary"
-        size="small"
-        onPress={() => void exactAlarms.openSettings()}
-      />
-    </Card>
+    <SettingWarning
+      icon="alarm-outline"
+      title="Timers may ring late"
+      message="Allow “Alarms & reminders” so that they ring on time in the background."
+      buttonLabel="Allow alarms"
+      onPress={exactAlarms.openSettings}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import { buildSpeechText } from '@/lib/protocol/buildSpeechText';
 import type { Step } from '@/lib/protocol/protocol';
 import type { Run } from '@/lib/run/run';
-import { getTimerColor } from '@/lib/timer/color';
+import { getTimerColor } from '@/lib/timer/describeTimer';
 import { getEndTime, listRunningTimers, type Timer } from '@/lib/timer/timer';
 
 import type { ActivityRun, ActivitySnapshot, ActivityStep, ActivityTimer } from './activitySnapshot';
