@@ -27,7 +27,7 @@ export function DeleteProtocolDialog({ protocol, onDeleted, onClose }: DeletePro
   return (
     <Dialog
       title="Delete this protocol?"
-      message={`“${protocol.title}”${runClause} will be removed from this phone${activeClause}. This can’t be undone.`}
+      message={`This removes “${protocol.title}”${runClause}${activeClause}. It can’t be undone.`}
       actions={[{ label: 'Delete', variant: 'danger', onPress: deleteProtocol }]}
       onClose={onClose}
     />

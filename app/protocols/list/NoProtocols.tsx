@@ -3,15 +3,13 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
+import { NumberedSteps } from '@/components/result/NumberedSteps';
 import { SectionLabel } from '@/components/SectionLabel';
-import { Text } from '@/components/Text';
-
-import { StepNumber } from '../StepNumber';
 
 const INSTRUCTIONS = [
-  'On your computer, open the Meniscus desktop page. It’s one HTML file and works offline.',
+  'Open the Meniscus desktop page, one HTML file, on your computer.',
   'Paste your protocol’s text, show its code and scan it here.',
-  'After a run, send it back and open it on that page for your lab notebook.',
+  'Send a finished run back, and open it there as a notebook entry.',
 ];
 
 export function NoProtocols({ onScan }: { onScan(): void }) {
@@ -26,16 +24,7 @@ export function NoProtocols({ onScan }: { onScan(): void }) {
       </EmptyState>
       <SectionLabel>How it works</SectionLabel>
       <Card className="gap-3 p-3.5">
-        {INSTRUCTIONS.map((instruction, index) => (
-          <View key={instruction} className="flex-row items-start gap-3">
-            <View className="pt-1">
-              <StepNumber stepIndex={index} />
-            </View>
-            <Text variant="caption" className="flex-1">
-              {instruction}
-            </Text>
-          </View>
-        ))}
+        <NumberedSteps steps={INSTRUCTIONS} />
       </Card>
     </View>
   );

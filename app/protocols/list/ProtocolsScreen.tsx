@@ -40,6 +40,7 @@ export function ProtocolsScreen({ navigation }: ProtocolsScreenProps<'protocols'
   const { formatRelativeDate } = useTimeLabels();
   const paddingBottom = useTabBarClearance();
   const { isWide } = useViewport();
+  const columnCount = isWide ? 2 : 1;
   const gridInset = isWide ? GRID_INSET : 0;
   const [protocolToDelete, setProtocolToDelete] = useState<Protocol | null>(null);
   const listRef = useRef<FlashListRef<Protocol>>(null);
@@ -56,11 +57,13 @@ export function ProtocolsScreen({ navigation }: ProtocolsScreenProps<'protocols'
   return (
     <View className="flex-1 bg-background">
       <FlashList
+        // A new list, because FlashList keeps a grid's row heights when the column count changes.
+        key={columnCount}
         ref={listRef}
         data={protocols}
         keyExtractor={({ id }) => id}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-        numColumns={isWide ? 2 : 1}
+        numColumns={columnCount}
         contentContainerStyle={{ paddingBottom, paddingHorizontal: gridInset }}
         renderItem={({ item }) => {
           const lastRunTime = lastRunTimes.get(item.id);

@@ -16,8 +16,6 @@ import { StepText } from '../StepText';
 import { STEP_PADDING, StepScrollView } from './StepScrollView';
 import { STEP_TIMER_HEIGHT, StepTimer } from './StepTimer';
 
-const NOTE_ROW_HEIGHT = 42;
-
 /** The step's text, as large as its area allows, with its note count above and its timer below. */
 export function CurrentStep({ run, step }: { run: Run; step: Step }) {
   const { width, isWide } = useViewport();
@@ -35,7 +33,8 @@ export function CurrentStep({ run, step }: { run: Run; step: Step }) {
 
   const noteCount = run.notes.filter(({ stepIndex }) => stepIndex === step.index).length;
   const hasNoteRow = noteCount > 0 || hasDraft;
-  const rowHeight = (hasNoteRow ? NOTE_ROW_HEIGHT : 0) + (step.durationSec === null ? 0 : STEP_TIMER_HEIGHT);
+  const noteRowHeight = isLargeText ? 48 : 38;
+  const rowHeight = (hasNoteRow ? noteRowHeight : 0) + (step.durationSec === null ? 0 : STEP_TIMER_HEIGHT);
   const fontSize = fitStepText(step.text, {
     width: width - 2 * STEP_PADDING,
     height: areaHeight - rowHeight - 2 * STEP_PADDING,
@@ -46,7 +45,7 @@ export function CurrentStep({ run, step }: { run: Run; step: Step }) {
   return (
     <View className="flex-1" onLayout={({ nativeEvent }) => setAreaHeight(nativeEvent.layout.height)}>
       {hasNoteRow && (
-        <View className="flex-row items-end gap-2 px-4" style={{ minHeight: NOTE_ROW_HEIGHT }}>
+        <View className="flex-row items-end gap-2 px-4" style={{ height: noteRowHeight }}>
           {noteCount > 0 && (
             <Pill icon="create-outline" color="warning" label={formatCount(noteCount, 'note')} />
           )}

@@ -70,6 +70,7 @@ export function StepListSheet({ run, onAbandon, onClose }: StepListSheetProps) {
   const [hasJumped, setHasJumped] = useState(false);
   useDeferredClose(hasJumped, onClose);
   const jumpToStep = (stepIndex: number) => {
+    if (hasJumped) return;
     runs.jumpToStep(stepIndex);
     setHasJumped(true);
   };

@@ -73,7 +73,7 @@ export function PreviewScreen({ navigation, route }: ProtocolsScreenProps<'previ
       {duplicate && (
         <Dialog
           title="Already on this phone"
-          message={`You have this version as “${duplicate.title}”. Its past runs stay as they are either way.`}
+          message={`You have this version as “${duplicate.title}”. Whichever you choose, its past runs are kept.`}
           actions={[
             { label: 'Replace', onPress: () => replaceProtocol(duplicate) },
             { label: 'Keep both', variant: 'secondary', onPress: addProtocol },
