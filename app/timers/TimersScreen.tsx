@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
+import { ExactAlarmNotice } from '@/components/ExactAlarmNotice';
 import { SectionLabel } from '@/components/SectionLabel';
 import { StatusBarScrim } from '@/components/StatusBarScrim';
 import { TimerCard } from '@/components/timers/TimerCard';
@@ -10,7 +11,7 @@ import { useTabBarClearance } from '@/hooks/useTabBar';
 import { useActiveTimerIds } from '@/hooks/useTimers';
 import { useViewport } from '@/hooks/useViewport';
 
-import { AlarmWarning } from './AlarmWarning';
+import { PermissionNotice } from './PermissionNotice';
 import { PresetSheet } from './PresetSheet';
 import { type EditorState, TimersHeader } from './TimersHeader';
 import { useHeldOrder } from './useHeldOrder';
@@ -52,7 +53,8 @@ export function TimersScreen() {
           <View style={{ marginHorizontal: -LIST_PADDING }}>
             <TimersHeader isChoosing={isChoosing} onEditorChange={setEditor} />
             <View className="gap-3 px-4 py-3">
-              <AlarmWarning />
+              <PermissionNotice />
+              <ExactAlarmNotice />
               {timerIds.length > 0 && <SectionLabel>Running</SectionLabel>}
             </View>
           </View>

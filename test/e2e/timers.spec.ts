@@ -196,6 +196,14 @@ test('without the permission, timers run and the tab leads to the system setting
   await auditScreen(page, 'timers-denied');
 });
 
+test('the tab warns when Android refuses exact alarms', async ({ page }) => {
+  await page.addInitScript(() => localStorage.setItem('dev.exactAlarms', 'denied'));
+  await openTimers(page);
+  await expect(page.getByText('Timers may ring minutes late')).toBeVisible();
+  await page.clock.resume();
+  await auditScreen(page, 'timers-inexact');
+});
+
 test('New starts a one-off timer or saves a preset', async ({ page }) => {
   await openTimers(page);
   await pressButton(page, 'New');

@@ -9,8 +9,8 @@ import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
 import { useIsLargeText } from '@/hooks/useViewport';
 
-/** Says so if a system setting keeps timers from ringing in the background. */
-export function AlarmWarning() {
+/** Renders nothing unless the notification permission is denied. */
+export function PermissionNotice() {
   const { systemSettings } = useServices();
   const isDenied = useStore(useStores().notificationPermission, ({ status }) => status === 'denied');
   const isLargeText = useIsLargeText();
