@@ -199,7 +199,7 @@ test('without the permission, timers run and the tab leads to the system setting
 test('the tab warns when Android refuses exact alarms', async ({ page }) => {
   await page.addInitScript(() => localStorage.setItem('dev.exactAlarms', 'denied'));
   await openTimers(page);
-  await expect(page.getByText('Timers may ring minutes late')).toBeVisible();
+  await expect(page.getByText('Timers may ring late')).toBeVisible();
   await page.clock.resume();
   await auditScreen(page, 'timers-inexact');
 });
