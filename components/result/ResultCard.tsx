@@ -29,7 +29,6 @@ export function ResultCard({ summary, caption, warning, children }: ResultCardPr
         <View className="min-h-[51px] flex-row items-center gap-2 border-t border-text/25 py-1">
           {warning && <Icon name="warning" size={18} color="warning" />}
           <Text
-            role={warning ? 'alert' : undefined}
             variant={warning ? 'captionStrong' : 'caption'}
             maxScale={isCollapsed ? SUMMARY_MAX_SCALE : undefined}
             className="flex-1"

@@ -123,4 +123,8 @@ test('takes at most 30 components, which stay editable and current as they scrol
   await expect(page.getByTestId('input-stockConcentration-29')).toHaveCount(0);
   await addButton.scrollIntoViewIfNeeded();
   await expect(page.getByTestId('input-stockConcentration-29')).toHaveValue('10');
+  await page.getByTestId('input-finalConcentration-5').click();
+  await pressKeys(page, ...Array(15).fill('Next'));
+  await expect(page.getByTestId('input-stockConcentration-13')).toBeFocused();
+  await expect(page.getByTestId('input-stockConcentration-13')).toBeInViewport({ ratio: 1 });
 });

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { GradientFill } from '@/components/GradientFill';
 import { Text } from '@/components/Text';
@@ -32,10 +33,17 @@ function PadTally({ kind }: { kind: CellKind }) {
   );
 }
 
+/** Reads its own store, so that a press does not render the gesture detector. */
+function PressHighlight({ pressStore }: { pressStore: StoreApi<boolean> }) {
+  return (
+    <View className={clsx('absolute inset-0', useStore(pressStore) ? 'bg-text/20' : 'bg-transparent')} />
+  );
+}
+
 function CountPad({ kind }: { kind: CellKind }) {
   const form = useForm();
   const { cellCounter } = useStores();
-  const [isPressed, setIsPressed] = useState(false);
+  const [pressStore] = useState(() => createStore(() => false));
   const { label, className, cellClassName } = PADS[kind];
   const countCell = () => {
     form.closeKeypad();
@@ -47,8 +55,8 @@ function CountPad({ kind }: { kind: CellKind }) {
     .minDistance(UNREACHABLE_DISTANCE)
     .runOnJS(true)
     .onTouchesDown(({ changedTouches }) => changedTouches.forEach(countCell))
-    .onBegin(() => setIsPressed(true))
-    .onFinalize(() => setIsPressed(false));
+    .onBegin(() => pressStore.setState(true))
+    .onFinalize(() => pressStore.setState(false));
   return (
     <GestureDetector gesture={gesture}>
       <View
@@ -57,13 +65,10 @@ function CountPad({ kind }: { kind: CellKind }) {
         aria-label={label}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={countCell}
-        className={clsx(
-          'items-center justify-center overflow-hidden rounded-3xl',
-          className,
-          isPressed ? 'opacity-70' : 'opacity-100',
-        )}
+        className={clsx('items-center justify-center overflow-hidden rounded-3xl', className)}
       >
         <GradientFill gradient={kind} direction="vertical" />
+        <PressHighlight pressStore={pressStore} />
         <View className={clsx('h-7 w-7 rounded-full border-2 border-text', cellClassName)} />
         <PadTally kind={kind} />
         <Text variant="title" maxScale={1.3}>

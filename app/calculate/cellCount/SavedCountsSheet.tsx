@@ -75,7 +75,7 @@ export function SavedCountsSheet({ onClose }: { onClose(): void }) {
           <EmptyState
             icon="grid-outline"
             title="No counts yet"
-            message="Save a count to keep it here and use it in Cell seeding."
+            message="Tap Save to keep a count here. Cell seeding starts from the newest one."
           />
         }
       />

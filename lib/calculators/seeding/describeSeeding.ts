@@ -8,8 +8,13 @@ import { formatInUnit, formatVolume } from '@/lib/quantity/formatQuantity';
 import { describeExtra, describeMinimum, isBelowMinimum } from '../pipetting';
 import { evaluateSeeding, type SolvedSeeding } from './evaluateSeeding';
 
+function formatCells(cellCount: Fraction): string {
+  const { text } = formatInUnit(cellCount, '');
+  return `${text}\u00A0${text === '1' ? 'cell' : 'cells'}`;
+}
+
 export function describeSeeding({ totalCells, wellCount, extraPct }: SolvedSeeding): string {
-  return `${formatInUnit(totalCells, '').text} cells for ${formatCount(wellCount.valueOf(), 'well')}${describeExtra(extraPct)}`;
+  return `${formatCells(totalCells)} for ${formatCount(wellCount.valueOf(), 'well')}${describeExtra(extraPct)}`;
 }
 
 /** Names a volume that is below the minimum, or returns null. */
@@ -33,7 +38,7 @@ export function listSeedingSteps({
     mediumUl.equals(0)
       ? 'Use the suspension as it is'
       : `Mix suspension and medium to make ${formatVolume(suspensionUl.add(mediumUl)).text}`,
-    `Add ${formatVolume(volumePerWellUl).text} to each well, for ${formatInUnit(cellsPerWell, '').text}\u00A0cells${density}`,
+    `Add ${formatVolume(volumePerWellUl).text} to each well, for ${formatCells(cellsPerWell)}${density}`,
   ];
 }
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import Fraction from 'fraction.js';
 
 import { calculateSeeding } from '@/lib/calculators/seeding/calculateSeeding';
-import { describeSeedingWarning } from '@/lib/calculators/seeding/describeSeeding';
+import { describeSeedingWarning, listSeedingSteps } from '@/lib/calculators/seeding/describeSeeding';
 import { evaluateSeeding } from '@/lib/calculators/seeding/evaluateSeeding';
 import { ceilSignificant } from '@/lib/quantity/formatNumber';
 
@@ -72,4 +72,11 @@ test('a suspension of exactly the seeding concentration needs no medium', () => 
 test('flags a suspension volume below the minimum', () => {
   expect(describeSeedingWarning(evaluateInputs({ cellsPerWell: '5' }))).toContain('suspension is below');
   expect(describeSeedingWarning(evaluateInputs({ cellsPerWell: '6' }))).toBeNull();
+});
+
+test.each([
+  ['1', /for 1\scell /],
+  ['0.5', /for 0\.5\scells /],
+])('describes a limiting dilution at %s per well', (cellsPerWell, expectedPattern) => {
+  expect(listSeedingSteps(evaluateInputs({ cellsPerWell })).at(-1)).toMatch(expectedPattern);
 });

@@ -68,3 +68,21 @@ test('the minimum volume follows Settings until it is edited, and again after Re
   form.resetForm();
   expect(readValue(form, MINIMUM_VOLUME_FIELD)).toBe('3');
 });
+
+test('the debounced source is always current, and notifies once when typing pauses', async () => {
+  const app = await launchApp();
+  const form = createForm(app);
+  const listener = jest.fn();
+  const unsubscribe = form.debouncedSource.subscribe(listener);
+  for (const text of ['1', '12']) {
+    form.changeText(FINAL_VOLUME_FIELD, text);
+    app.services.clock.advanceTime(299);
+  }
+  expect([form.debouncedSource.getInputs().v2, listener.mock.calls.length]).toEqual(['12', 0]);
+  app.services.clock.advanceTime(1);
+  expect(listener).toHaveBeenCalledTimes(1);
+  form.changeText(FINAL_VOLUME_FIELD, '123');
+  unsubscribe();
+  app.services.clock.advanceTime(300);
+  expect(listener).toHaveBeenCalledTimes(1);
+});
