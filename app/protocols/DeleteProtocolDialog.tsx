@@ -18,7 +18,7 @@ export function DeleteProtocolDialog({ protocol, onDeleted, onClose }: DeletePro
     ({ protocolId }) => protocolId === protocol.id,
   );
   const runClause = ownRuns.length > 0 ? ` and its ${formatCount(ownRuns.length, 'run')}` : '';
-  const activeClause = findActiveRun(ownRuns) ? ', including the run in progress' : '';
+  const activeClause = findActiveRun(ownRuns) ? 'A run is in progress. ' : '';
   const deleteProtocol = () => {
     protocols.deleteProtocol(protocol.id);
     toasts.showToast({ message: 'Protocol deleted' });
@@ -27,7 +27,7 @@ export function DeleteProtocolDialog({ protocol, onDeleted, onClose }: DeletePro
   return (
     <Dialog
       title="Delete this protocol?"
-      message={`This removes “${protocol.title}”${runClause}${activeClause}. It can’t be undone.`}
+      message={`${activeClause}Deleting removes “${protocol.title}”${runClause}, and can’t be undone.`}
       actions={[{ label: 'Delete', variant: 'danger', onPress: deleteProtocol }]}
       onClose={onClose}
     />

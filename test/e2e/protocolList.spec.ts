@@ -62,7 +62,7 @@ test('a swipe offers Delete, which names the runs that go with the protocol', as
 test('a long press offers Delete too, and Cancel keeps the protocol', async ({ page }) => {
   await openSampleList(page);
   await getRow(page, 'Western blot').click({ delay: 900 });
-  await expect(page.getByRole('dialog')).toContainText('including the run in progress');
+  await expect(page.getByRole('dialog')).toContainText('A run is in progress');
   await auditScreen(page, 'protocol-delete');
   await pressButton(page, 'Cancel');
   await expect(getRow(page, /\d steps/)).toHaveCount(4);
