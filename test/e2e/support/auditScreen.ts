@@ -13,6 +13,18 @@ const LAYOUTS = [
 /** Runs in the page. Lists visible controls under 44 pt, and text that runs out of its container. */
 function findLayoutFaults() {
   const isExposed = (element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]');
+  // By word, because the space at a line break may hang outside its container.
+  const listWordBounds = (element) =>
+    [...element.childNodes].flatMap((node) =>
+      node.nodeType === Node.TEXT_NODE
+        ? [...node.data.matchAll(/\S+/g)].map(({ 0: word, index }) => {
+            const range = document.createRange();
+            range.setStart(node, index);
+            range.setEnd(node, index + word.length);
+            return range.getBoundingClientRect();
+          })
+        : listWordBounds(node),
+    );
   const faults = [];
   for (const control of document.querySelectorAll(
     'button, input, textarea, [role=button], [role=radio], [role=tab], [role=switch]',
@@ -35,11 +47,12 @@ function findLayoutFaults() {
     while (getComputedStyle(container).overflowX === 'visible' && !container.matches('button, #root'))
       container = container.parentElement;
     if (getComputedStyle(container).overflowX === 'auto') continue;
-    const range = document.createRange();
-    range.selectNodeContents(textElement);
-    const textBounds = range.getBoundingClientRect();
     const bounds = container.getBoundingClientRect();
-    if (textBounds.left < bounds.left - 1 || textBounds.right > bounds.right + 1)
+    if (
+      listWordBounds(textElement).some(
+        ({ left, right }) => left < bounds.left - 1 || right > bounds.right + 1,
+      )
+    )
       faults.push(`Clipped text: ${textElement.textContent}`);
   }
   return faults;
