@@ -26,17 +26,6 @@ const runHeaderSchema = v.object({
 
 const createError = (message: string): DocumentResult => ({ kind: 'error', message });
 
-/** ISO 8601 allows forms that `Date.parse` rejects, such as an offset without minutes. */
-function hasValidTimes({ run: { startedAt, finishedAt, stepLog, notes } }: RunExport): boolean {
-  const timestamps = [
-    startedAt,
-    finishedAt,
-    ...stepLog.map(({ enteredAt }) => enteredAt),
-    ...notes.map(({ createdAt }) => createdAt),
-  ];
-  return timestamps.every((timestamp) => timestamp === null || !Number.isNaN(Date.parse(timestamp)));
-}
-
 function readJsonDocument(text: string): DocumentResult {
   const value = parseJson(text);
   if (value === undefined) return createError('Its JSON is incomplete or malformed.');
@@ -52,11 +41,7 @@ function readJsonDocument(text: string): DocumentResult {
     return createError('It comes from a newer version of Meniscus. Get the latest copy of this page.');
   }
   const result = v.safeParse(runExportSchema, value, { abortEarly: true });
-  if (result.success) {
-    return hasValidTimes(result.output)
-      ? { kind: 'run', runExport: result.output }
-      : createError('This run is damaged: one of its times is invalid.');
-  }
+  if (result.success) return { kind: 'run', runExport: result.output };
   const fieldPath = v.getDotPath(result.issues[0]);
   return createError(
     `This run is damaged: ${fieldPath ? `${fieldPath} is missing or invalid` : 'it refers to a step that its protocol lacks'}.`,

@@ -29,7 +29,7 @@ test.each([
   ['a.json', /Step 1 has no text/, JSON.stringify({ ...RUN_EXPORT.protocol, steps: [{}] })],
   ['a.json', /newer version/, JSON.stringify({ ...RUN_EXPORT, formatVersion: 2 })],
   ['a.json', /run\.startedAt is missing or invalid/, serializeRun({ startedAt: 'today' })],
-  ['a.json', /one of its times is invalid/, serializeRun({ startedAt: '2027-01-07T08:00:00+09' })],
+  ['a.json', /run.startedAt is missing or invalid/, serializeRun({ startedAt: '2027-01-07T08:00:00+09' })],
   [
     'a.json',
     /a step that its protocol lacks/,
