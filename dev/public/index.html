@@ -21,6 +21,11 @@
       * {
         scrollbar-width: none;
       }
+      /* A covered screen keeps its layout on a phone. With none, a list would take its rows to be 0 high and render all. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -25,7 +25,7 @@ function splitText(text: string): string[] {
  * `rootKey` is switched, so an interruption at any point leaves the old state or the new.
  */
 export async function writeRootValue<Item>(
-  storage: StorageService,
+  storage: Pick<StorageService, 'setItem'>,
   request: WriteRequest<Item>,
 ): Promise<StoredChunk<Item>[]> {
   const { rootKey, records, storedChunks, mergedKeys, createChunkKey } = request;
