@@ -8,9 +8,17 @@ import { writeRootValue } from './writeRootValue';
 
 export type RepositoryServices = Pick<Services, 'storage' | 'clock' | 'ids'>;
 
+export interface RepositoryDefinition<Item> {
+  /** Part of the storage key. It must never change. */
+  name: string;
+  schema: v.GenericSchema<Item>;
+  /** The records of a main key that has never been written. */
+  defaultRecords?: readonly Item[];
+}
+
 export interface ReadOutcome<Item> {
   /** The records of each key that no earlier read returned, oldest key first. */
-  recordLists: Item[][];
+  recordLists: (readonly Item[])[];
   /** Every key has been read, so writes go to the main key. */
   isComplete: boolean;
   hasCorruption: boolean;
@@ -27,8 +35,7 @@ const SEQUENCE_LENGTH = 15;
 
 /** Maps one collection to its storage keys. The caller must not overlap calls. */
 export function createRepository<Item>(
-  name: string,
-  recordSchema: v.GenericSchema<Item>,
+  { name, schema, defaultRecords = [] }: RepositoryDefinition<Item>,
   { storage, clock, ids }: RepositoryServices,
 ): Repository<Item> {
   const { mainKey, chunkPrefix, recoveryPrefix, backupPrefix } = getCollectionKeys(name);
@@ -70,7 +77,8 @@ export function createRepository<Item>(
       // Newest first, stopping at a failure: an older version of a record must not be shown, edited and saved as newest.
       for (const rootKey of [mainKey, ...recoveryKeys].reverse()) {
         if (rootKey === writeKey || supersededKeys.has(rootKey)) continue;
-        const content = await readRootValue(readText, rootKey, recordSchema);
+        const content = await readRootValue(readText, rootKey, schema);
+        if (!content && rootKey === mainKey) outcome.recordLists.unshift(defaultRecords);
         if (!content) continue;
         for (const text of content.corruptTexts) await storage.setItem(backupPrefix + ids.createId(), text);
         outcome.hasCorruption ||= content.corruptTexts.length > 0;

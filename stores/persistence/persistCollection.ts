@@ -1,18 +1,12 @@
-import type * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ToastStore } from '../toastStore';
-import { createRepository, type RepositoryServices } from './createRepository';
+import { createRepository, type RepositoryDefinition, type RepositoryServices } from './createRepository';
 
-export interface CollectionDefinition<Item> {
-  /** Part of the storage key. It must never change. */
-  name: string;
+export interface CollectionDefinition<Item> extends RepositoryDefinition<Item> {
   /** Names the collection in messages to the user, such as "timers". */
   label: string;
-  schema: v.GenericSchema<Item>;
   getId(record: Item): string;
-  /** The records of a fresh install. */
-  defaultRecords?: readonly Item[];
   /** Restores invariants that span records, after a load has merged stored records with those in memory. */
   normalizeRecords?(records: readonly Item[]): readonly Item[];
 }
@@ -46,8 +40,8 @@ export function persistCollection<Item>(
   definition: CollectionDefinition<Item>,
   { services, toasts }: PersistenceContext,
 ): Collection<Item> {
-  const { name, label, schema, getId, defaultRecords = [], normalizeRecords } = definition;
-  const repository = createRepository(name, schema, services);
+  const { label, getId, defaultRecords = [], normalizeRecords } = definition;
+  const repository = createRepository(definition, services);
   const store = createStore<CollectionState<Item>>(() => ({ records: [], status: 'loading' }));
   /** The records that storage is known to hold, or null if it must be written in any case. */
   let savedRecords: readonly Item[] | null = store.getState().records;
@@ -83,8 +77,7 @@ export function persistCollection<Item>(
     const { records: currentRecords, status: previousStatus } = store.getState();
     if (previousStatus === 'ready') return; // `clearRecords` was called during the read.
 
-    const isFreshInstall = isComplete && recordLists.length === 0;
-    const sourceLists = [...(isFreshInstall ? [defaultRecords] : recordLists), currentRecords];
+    const sourceLists = [...recordLists, currentRecords];
     const mergedRecords = [...new Map(sourceLists.flat().map((record) => [getId(record), record])).values()];
     const records = normalizeRecords?.(mergedRecords) ?? mergedRecords;
     const [firstList = []] = sourceLists;

@@ -119,6 +119,14 @@ describe('corrupt values', () => {
 });
 
 describe('failed reads', () => {
+  test('default records that were never written return after a failed read', async () => {
+    const values = new Map();
+    const defaultRecords = [createNote('default')];
+    const { collection } = await openCollection(values, { defaultRecords, shouldFail: isMainKeyRead });
+    await saveRecords(collection, createNote('a'));
+    expect(await readRecords(values, { defaultRecords })).toEqual([...defaultRecords, createNote('a')]);
+  });
+
   test('new data goes to a recovery key and merges later, the newer winning even if the clock went back', async () => {
     const values = createValues(createNote('a'), createNote('b'));
     const firstSession = await openCollection(values, { shouldFail: isMainKeyRead });
