@@ -30,6 +30,7 @@ const PARSE_ERROR_MESSAGES: Record<Exclude<ParseError, 'empty' | 'unknownUnit'>,
   negative: 'This cannot be negative',
   notANumber: 'Not a number. Try 2.5 or 1e6',
   incompleteExponent: 'The exponent is missing',
+  unmarkedExponent: 'Write the exponent with ^, as in 2.5×10^5',
   exponentOutOfRange: `Use an exponent from −${MAX_EXPONENT} to ${MAX_EXPONENT}`,
   unsupportedRatio: 'Start the ratio with 1, as in 1:1000',
 };

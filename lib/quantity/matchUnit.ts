@@ -12,7 +12,7 @@ const SPELLING_RULES: readonly (readonly [RegExp, string])[] = [
   [/per(?!cent)/, '/'],
   [/cm\^2/, 'cm2'],
   [/^cells$/, 'cells/well'],
-  [/[·⋅.]?(ml|ul|mol|l)\^?[-−]1$/, '/$1'],
+  [/[·.]?(ml|ul|mol|l)\^?[-−]1$/, '/$1'],
   [/molar|mol\/l/, 'm'],
   [/^(?:×|-?fold)$/, 'x'],
   [/^(?:da|daltons?)$/, 'g/mol'],

@@ -13,6 +13,7 @@ export type ParseError =
   | 'negative'
   | 'notANumber'
   | 'incompleteExponent'
+  | 'unmarkedExponent'
   | 'exponentOutOfRange'
   | 'unsupportedRatio'
   | 'unknownUnit';
@@ -39,16 +40,26 @@ const NUMBER_PATTERN = new RegExp(
   'i',
 );
 const INCOMPLETE_EXPONENT_PATTERN = /^(?:e|\^|[x×*·] ?10?\^?)[-+]?$/i;
+/** Text copied from a PDF loses its superscripts, so that 2 × 10⁵ arrives as `2 × 105`. */
+const UNMARKED_EXPONENT_PATTERN = /^[x×*·] ?10 ?e?[-+]?\d/i;
 const RATIO_PREFIX_PATTERN = /^1 ?(?:[:/]|in ) ?/;
 
-/** Replaces full-width characters, dashes and every kind of space by their ASCII forms. */
+/** Replaces full-width characters, operators and every kind of space by their usual forms. */
 function normalizeCharacters(text: string): string {
   return text
     .replace(/[\uFF01-\uFF5E]/g, (character) => character.normalize('NFKC'))
-    .replace(/[\u200B-\u200F\u2060]/g, '')
-    .replace(/[−–]/g, '-')
+    .replace(/[\u200B-\u200F\u202A-\u202E\u2060]/g, '')
+    .replace(/[−\u2010-\u2013]/g, '-')
+    .replace(/✕/g, '×')
+    .replace(/⋅/g, '·')
+    .replace(/∶/g, ':')
     .replace(/\s+/g, ' ')
     .trim();
+}
+
+/** Removes the punctuation that comes along with a quantity copied from a sentence, as in `(10 mM),`. */
+function stripPunctuation(text: string): string {
+  return text.replace(/([^\d.,])[,;]$/, '$1').replace(/^\((.+[^\d.,])\)\.?$/, '$1');
 }
 
 /** Reads typed or pasted text as an exact, non-negative quantity. */
@@ -60,7 +71,7 @@ export function parseQuantity(
   if (trimmedText.length > MAX_INPUT_LENGTH) return { ok: false, error: 'tooLong' };
   // Two spreadsheet cells, such as "1<tab>250", are not one grouped number.
   if (/\d *[\t\r\n]\s*\d/.test(trimmedText)) return { ok: false, error: 'notANumber' };
-  const normalizedText = normalizeCharacters(trimmedText);
+  const normalizedText = stripPunctuation(normalizeCharacters(trimmedText));
   if (normalizedText === '') return { ok: false, error: 'empty' };
   if (/^- ?[\d.,]/.test(normalizedText)) return { ok: false, error: 'negative' };
 
@@ -77,6 +88,8 @@ export function parseQuantity(
   const exponent = Number(normalizeCharacters(exponentText.normalize('NFKC')));
   if (Number.isNaN(exponent) || INCOMPLETE_EXPONENT_PATTERN.test(unitText))
     return { ok: false, error: 'incompleteExponent' };
+  if (UNMARKED_EXPONENT_PATTERN.test(unitText)) return { ok: false, error: 'unmarkedExponent' };
+  if (/^[-+±] ?\d/.test(unitText)) return { ok: false, error: 'notANumber' };
   if (Math.abs(exponent) > MAX_EXPONENT) return { ok: false, error: 'exponentOutOfRange' };
   if (/^[:/]/.test(unitText))
     return { ok: false, error: units.includes('1:n') ? 'unsupportedRatio' : 'notANumber' };
