@@ -8,6 +8,7 @@ import { EXTRA_PERCENT_FIELD, MINIMUM_VOLUME_FIELD } from '@/lib/form/sharedFiel
 import { version } from '@/package.json';
 
 import { DeleteAllDataButton } from './DeleteAllDataButton';
+import { HandsFreeSection } from './HandsFreeSection';
 import { HapticsRow } from './HapticsRow';
 import { QuantitySettingRow } from './QuantitySettingRow';
 import { SpeechRateRow } from './SpeechRateRow';
@@ -45,6 +46,7 @@ export function SettingsScreen() {
         <SpeechRateRow />
         <HapticsRow />
       </Grid>
+      <HandsFreeSection />
       <SectionLabel>Your data</SectionLabel>
       <Grid columnCount={columnCount}>
         <ListRow
