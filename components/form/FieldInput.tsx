@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { TextInput } from 'react-native';
+import { Keyboard, Platform, TextInput } from 'react-native';
 
 import type { FieldState } from '@/hooks/useField';
 import { useForm, useFormState } from '@/hooks/useForm';
@@ -40,6 +40,11 @@ export function FieldInput({
   const textStyle = useTextStyle(
     placeholder && text === '' ? { maxScale: 1.6 } : { variant, fontSize, isNumeric: true },
   );
+
+  // Android hides the system keyboard only on an explicit blur. The following effect restores the focus.
+  useEffect(() => {
+    if (isFocused && Platform.OS === 'android' && Keyboard.isVisible()) Keyboard.dismiss();
+  }, [isFocused]);
 
   // `selection` changes with each key, which returns the caret to an input that lost focus to another control.
   useEffect(() => {
