@@ -50,7 +50,7 @@ export interface FormStore extends StoreApi<FormState> {
   closeKeypad(): void;
   blurField(field: FieldDefinition): void;
   pressKey(key: EditKey): void;
-  /** Sets the unit of the focused field and moves to the next field. */
+  /** Sets the unit of the focused field and moves to the next field, unless a ratio still lacks its n. */
   pressUnitKey(unit: Unit): void;
   setUnit(field: FieldDefinition, unit: Unit): void;
   setEntry(field: FieldDefinition, changes: Partial<FieldEntry>): void;
@@ -64,7 +64,7 @@ export interface FormStore extends StoreApi<FormState> {
    * `selectField` returns for the new inputs, by default the first empty required field.
    */
   changeLayout(patch: InputPatch, selectField?: FocusSelector): void;
-  /** Returns a function that restores the inputs. */
+  /** Returns a function that restores the inputs. After repeated resets, it restores those before the first. */
   resetForm(): () => void;
 }
 
@@ -82,6 +82,7 @@ export function createFormStore(
   /** The selection in the focused input, or null for a caret at the end. */
   let currentSelection: TextSelection | null = null;
   let selectionLockedAt = -Infinity;
+  let lastReset: { restoreInputs(): void; defaultInputs: FormInputs } | undefined;
 
   const getEntry = (field: FieldDefinition) => getFieldEntry(source.getInputs(), field);
 
@@ -180,7 +181,11 @@ export function createFormStore(
     },
     pressUnitKey(unit) {
       const field = store.getState().focusedField;
-      if (field) setUnit(field, unit);
+      if (!field) return;
+      // In the key sequence 1, 1:n, 2000, the unit key stands for the colon.
+      if (unit === '1:n' && ['', '1'].includes(getEntry(field).text))
+        return setEntry(field, { text: '', unit });
+      setUnit(field, unit);
       advanceFocus({ skipsSecondary: true });
     },
     changeText(field, text) {
@@ -206,7 +211,9 @@ export function createFormStore(
       restartEditing(selectField);
     },
     resetForm() {
-      const restoreInputs = source.resetInputs();
+      if (lastReset?.defaultInputs !== source.getInputs())
+        lastReset = { restoreInputs: source.resetInputs(), defaultInputs: source.getInputs() };
+      const { restoreInputs } = lastReset;
       restartEditing();
       return () => {
         restoreInputs();

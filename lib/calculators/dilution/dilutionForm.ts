@@ -5,6 +5,7 @@ import { MINIMUM_VOLUME_FIELD, MOLAR_MASS_FIELD } from '@/lib/form/sharedFields'
 import { requiresMolarMass } from '@/lib/quantity/convertConcentration';
 import {
   FOLD_UNITS,
+  getUnitKind,
   MASS_CONCENTRATION_UNITS,
   MOLARITY_UNITS,
   OTHER_CONCENTRATION_UNITS,
@@ -81,6 +82,23 @@ const CONCENTRATION_FIELDS: Record<DilutionMode, ConcentrationFields> = {
   },
 };
 
+/** Returns mass mode's target field with `stockUnit` as its default, and the units of that kind on the keypad. */
+function createMatchingTarget(stockUnit: Unit): FieldDefinition {
+  const { target } = CONCENTRATION_FIELDS.mass;
+  const otherUnits = target.units.filter((unit) => unit !== stockUnit);
+  const sameKindUnits = otherUnits.filter((unit) => getUnitKind(unit) === getUnitKind(stockUnit));
+  return {
+    ...target,
+    units: [stockUnit, ...new Set([...sameKindUnits, ...otherUnits])],
+    defaultUnit: stockUnit,
+  };
+}
+
+/** The target field for each stock unit that converts to none of the default keypad units. */
+const MATCHING_TARGETS = new Map<Unit, FieldDefinition>(
+  OTHER_CONCENTRATION_UNITS.map((unit) => [unit, createMatchingTarget(unit)]),
+);
+
 const STOCK_VOLUME_FIELD: FieldDefinition = {
   name: 'v1',
   label: 'Stock volume',
@@ -116,9 +134,10 @@ export interface DilutionLayout {
 export function getDilutionLayout(inputs: FormInputs): DilutionLayout {
   const mode = getSelectedOption(inputs, MODE_GROUP);
   const unknown = getSelectedOption(inputs, SOLVE_FOR_GROUP);
-  const { stock, target } = CONCENTRATION_FIELDS[mode];
+  const { stock, target: defaultTarget } = CONCENTRATION_FIELDS[mode];
   const hasBothConcentrations = unknown === 'v1' || unknown === 'v2';
   const stockUnit = readField(inputs, stock).unit;
+  const target = MATCHING_TARGETS.get(stockUnit) ?? defaultTarget;
   const hasFixedTarget = hasBothConcentrations && stockUnit === '1:n';
   const needsMolarMass =
     hasBothConcentrations && requiresMolarMass(stockUnit, readField(inputs, target).unit);

@@ -1,4 +1,5 @@
 import { FINAL_VOLUME_FIELD, getDilutionFields } from '@/lib/calculators/dilution/dilutionForm';
+import { summarizeDilution } from '@/lib/calculators/dilution/summarizeDilution';
 import { readField } from '@/lib/form/readField';
 import { MINIMUM_VOLUME_FIELD } from '@/lib/form/sharedFields';
 import { createFormStore } from '@/stores/form/formStore';
@@ -85,4 +86,42 @@ test('the debounced source is always current, and notifies once when typing paus
   unsubscribe();
   app.services.clock.advanceTime(300);
   expect(listener).toHaveBeenCalledTimes(1);
+});
+
+/** Presses the digit and unit keys of `labels` in `mode`, and returns the form. */
+async function enterDilution(mode, labels) {
+  const form = createForm(await launchApp());
+  form.changeLayout({ mode });
+  for (const label of labels) (/^\d$/.test(label) ? form.pressKey : form.pressUnitKey)(label);
+  return form;
+}
+
+const getSummary = (form) => summarizeDilution(form.source.getInputs())?.replaceAll('\u00A0', ' ');
+
+test.each([[[...'2000', '1:n']], [['1', '1:n', ...'2000', '1:n']], [['1:n', ...'2000', '1:n']]])(
+  'the keys %j enter 1:2000',
+  async (labels) => {
+    expect(getSummary(await enterDilution('fold', [...labels, ...'10', 'mL']))).toBe('1:2000 · 5 µL');
+  },
+);
+
+test('the target starts in the unit of a stock that converts to no mass unit', async () => {
+  const form = await enterDilution('mass', [...'96', '% v/v', ...'70']);
+  form.changeText(FINAL_VOLUME_FIELD, '500 mL');
+  expect(getSummary(form)).toBe('96% v/v → 70% v/v · 365 mL');
+});
+
+test('the target lists the units of an enzyme stock first', async () => {
+  const form = await enterDilution('mass', ['5', 'U/µL']);
+  expect(form.getState().focusedField.units.slice(0, 3)).toEqual(['U/µL', 'U/mL', 'mg/mL']);
+});
+
+test('undo after two consecutive resets restores the inputs before the first', async () => {
+  const form = await enterDilution('molar', [...'10', 'mM', '1', 'mM', '1', 'mL']);
+  form.resetForm();
+  form.resetForm()();
+  expect(getSummary(form)).toBe('10 mM → 1 mM · 100 µL');
+  form.changeText(FINAL_VOLUME_FIELD, '2');
+  form.resetForm()();
+  expect(getSummary(form)).toBe('10 mM → 1 mM · 200 µL');
 });
