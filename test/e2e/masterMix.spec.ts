@@ -5,6 +5,7 @@ import {
   openTool,
   pressButton,
   pressKeys,
+  setTextScale,
 } from './support/actions';
 import { auditScreen } from './support/auditScreen';
 import { expectRangeError, reopenTool } from './support/calculatorActions';
@@ -128,3 +129,17 @@ test('takes at most 30 components, which stay editable and current as they scrol
   await expect(page.getByTestId('input-stockConcentration-13')).toBeFocused();
   await expect(page.getByTestId('input-stockConcentration-13')).toBeInViewport({ ratio: 1 });
 });
+
+for (const textScale of [1, 2]) {
+  test(`the below-minimum flag keeps the table's height at text scale ${textScale}`, async ({ page }) => {
+    await pressButton(page, 'Standard PCR');
+    await fillFields(page, { 'componentName-4': 'Hot-start high-fidelity polymerase', reactionCount: '10' });
+    await setTextScale(page, textScale);
+    await expect(page.getByText('Start from')).toHaveCount(textScale === 1 ? 1 : 0);
+    const table = page.getByRole('heading', { name: 'Mix in one tube' }).locator('../..');
+    const { height: expectedHeight } = await table.boundingBox();
+    await fillFields(page, { reactionCount: '1' });
+    await expect(page.getByText('Below minimum')).toHaveCount(1);
+    expect((await table.boundingBox()).height).toBe(expectedHeight);
+  });
+}

@@ -7,16 +7,23 @@ import { BoundResult } from '@/components/result/BoundResult';
 import { ResultRow } from '@/components/result/ResultRow';
 import { Text } from '@/components/Text';
 import { useFormSelector } from '@/hooks/useForm';
-import { useIsLargeText } from '@/hooks/useViewport';
+import { useIsLargeText, useTextScale } from '@/hooks/useViewport';
 import type { MixVolumes } from '@/lib/calculators/masterMix/evaluateMasterMix';
 import type { FormInputs } from '@/lib/form/field';
 import { type FormattedQuantity, formatVolume } from '@/lib/quantity/formatQuantity';
+import { typography } from '@/lib/theme';
 
+const MAX_TEXT_SCALE = 1.6;
+const VOLUMES_PADDING = 4;
 const ROW_CLASS_NAME = 'flex-row flex-wrap items-center gap-x-2 px-3.5';
 
 const CELL_CLASS_NAMES = {
-  inline: { title: 'flex-1 py-0.5', volume: 'min-w-[76px] items-end justify-center' },
-  stacked: { title: 'w-full pt-2', volume: 'grow basis-2/5 items-end justify-center' },
+  inline: { title: 'flex-1 py-0.5', volumes: 'py-0.5', volume: 'min-w-[76px] items-end justify-center' },
+  stacked: {
+    title: 'w-full pt-2',
+    volumes: 'w-full py-0.5',
+    volume: 'grow basis-2/5 items-end justify-center',
+  },
 };
 
 interface PipettingCellsProps {
@@ -29,6 +36,12 @@ interface PipettingCellsProps {
 
 const useCellClassNames = () => CELL_CLASS_NAMES[useIsLargeText() ? 'stacked' : 'inline'];
 
+/** Includes the line of the flag even while it is absent, so that typing never moves the fields below the table. */
+function useVolumesHeight(): number {
+  const textScale = Math.max(1, Math.min(useTextScale(), MAX_TEXT_SCALE));
+  return (typography.heading.lineHeight + typography.caption.lineHeight) * textScale + VOLUMES_PADDING;
+}
+
 export function formatOptionalVolume(volumeUl: Fraction | undefined): FormattedQuantity | undefined {
   return volumeUl && formatVolume(volumeUl);
 }
@@ -37,12 +50,18 @@ export function PipettingHeader() {
   const classNames = useCellClassNames();
   return (
     <View className={clsx(ROW_CLASS_NAME, 'py-2.5')}>
-      <Text role="heading" variant="captionStrong" color="accent" maxScale={1.6} className={classNames.title}>
+      <Text
+        role="heading"
+        variant="captionStrong"
+        color="accent"
+        maxScale={MAX_TEXT_SCALE}
+        className={classNames.title}
+      >
         Mix in one tube
       </Text>
       {['Per reaction', 'Total'].map((title) => (
         <View key={title} className={classNames.volume}>
-          <Text variant="caption" color="textMuted" maxScale={1.6}>
+          <Text variant="caption" color="textMuted" maxScale={MAX_TEXT_SCALE}>
             {title}
           </Text>
         </View>
@@ -53,35 +72,40 @@ export function PipettingHeader() {
 
 function PipettingCells({ title, perReactionName, totalName, selectVolumes }: PipettingCellsProps) {
   const classNames = useCellClassNames();
+  const height = useVolumesHeight();
   const isBelowMinimum = useFormSelector((inputs) => selectVolumes(inputs)?.isBelowMinimum ?? false);
   return (
     <>
       <View className={classNames.title}>
-        <Text maxScale={1.6}>{title}</Text>
+        <Text maxScale={MAX_TEXT_SCALE}>{title}</Text>
+      </View>
+      <View className={classNames.volumes} style={{ height }}>
+        <View className="flex-1 flex-row items-center gap-x-2">
+          <BoundResult
+            name={perReactionName}
+            label="volume per reaction"
+            variant="body"
+            color="textMuted"
+            className={classNames.volume}
+            selectValue={(inputs) => formatOptionalVolume(selectVolumes(inputs)?.perReactionUl)}
+          />
+          <BoundResult
+            name={totalName}
+            label="total volume"
+            color={isBelowMinimum ? 'warning' : 'text'}
+            className={classNames.volume}
+            selectValue={(inputs) => formatOptionalVolume(selectVolumes(inputs)?.totalUl)}
+          />
+        </View>
         {isBelowMinimum && (
-          <View className="flex-row items-center gap-1">
+          <View className="flex-row items-center justify-end gap-1">
             <Icon name="warning-outline" size={14} color="warning" />
-            <Text variant="caption" color="warning" maxScale={1.6} className="shrink">
+            <Text variant="caption" color="warning" maxScale={MAX_TEXT_SCALE}>
               Below minimum
             </Text>
           </View>
         )}
       </View>
-      <BoundResult
-        name={perReactionName}
-        label="volume per reaction"
-        variant="body"
-        color="textMuted"
-        className={classNames.volume}
-        selectValue={(inputs) => formatOptionalVolume(selectVolumes(inputs)?.perReactionUl)}
-      />
-      <BoundResult
-        name={totalName}
-        label="total volume"
-        color={isBelowMinimum ? 'warning' : 'text'}
-        className={classNames.volume}
-        selectValue={(inputs) => formatOptionalVolume(selectVolumes(inputs)?.totalUl)}
-      />
     </>
   );
 }
