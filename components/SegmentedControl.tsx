@@ -1,13 +1,13 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
-import { useIsLargeText, useViewport } from '@/hooks/useViewport';
+import { useIsLargeText, useTextScale, useViewport } from '@/hooks/useViewport';
 import type { OptionGroup } from '@/lib/form/optionGroup';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** More options than this take two rows in a narrow column or with large text. */
+/** More options than this take smaller labels in a narrow column, and two rows if those do not fit either. */
 const MAX_NARROW_OPTION_COUNT = 5;
 
 interface SegmentedControlProps<Value extends string> {
@@ -24,8 +24,10 @@ export function SegmentedControl<Value extends string>({
   className,
 }: SegmentedControlProps<Value>) {
   const { width, isWide } = useViewport();
-  const isNarrow = useIsLargeText() || (isWide ? width / 2 : width) < 375;
-  const isWrapped = isNarrow && group.options.length > MAX_NARROW_OPTION_COUNT;
+  const textScale = useTextScale();
+  const columnWidth = isWide ? width / 2 : width;
+  const isDense = (useIsLargeText() || columnWidth < 375) && group.options.length > MAX_NARROW_OPTION_COUNT;
+  const isWrapped = isDense && (textScale > 1 || columnWidth < 360);
   return (
     <View
       role="radiogroup"
@@ -43,11 +45,16 @@ export function SegmentedControl<Value extends string>({
         >
           <View
             className={clsx(
-              'grow items-center justify-center rounded-[11px] px-1.5',
+              'grow items-center justify-center rounded-[11px]',
+              isDense ? 'px-0.5' : 'px-1.5',
               value === selectedValue ? 'bg-primary' : 'bg-transparent',
             )}
           >
-            <Text variant="label" color={value === selectedValue ? 'text' : 'textMuted'} maxScale={1.4}>
+            <Text
+              variant={isDense && !isWrapped ? 'captionStrong' : 'label'}
+              color={value === selectedValue ? 'text' : 'textMuted'}
+              maxScale={1.4}
+            >
               {label}
             </Text>
           </View>

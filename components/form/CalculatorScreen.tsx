@@ -21,7 +21,7 @@ interface CalculatorScreenProps {
   result: ReactNode;
   /** A long result, such as a table. It follows the fields on a phone, and `result` on a wide screen. */
   details?: ReactNode;
-  /** Further fields, which follow `details` on a phone. */
+  /** Further fields, which follow `details` on a phone. With these, closing the keypad keeps the scroll offset. */
   footer?: ReactNode;
   /** The fields. */
   children: ReactNode;
@@ -54,7 +54,11 @@ export function CalculatorScreen({
       >
         <KeyboardAvoidingView behavior="padding" className="flex-1">
           <View className="flex-1 flex-row">
-            <FormScrollView header={modeControl} pinned={!isWide && result}>
+            <FormScrollView
+              header={modeControl}
+              pinned={!isWide && result}
+              scrollsToTopOnClose={!isWide && !footer}
+            >
               {children}
               {!isWide && details && <View className="pt-1">{details}</View>}
               {footer}
@@ -69,7 +73,7 @@ export function CalculatorScreen({
             )}
           </View>
         </KeyboardAvoidingView>
-        <KeypadDock />
+        <KeypadDock shieldsOnClose />
       </StackScreen>
     </FormContext>
   );

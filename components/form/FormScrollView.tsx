@@ -1,9 +1,10 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { type ScrollView, View } from 'react-native';
 
-import { useIsKeypadOpen } from '@/hooks/useForm';
+import { useForm, useFormState } from '@/hooks/useForm';
 import { RevealViewContext } from '@/hooks/useRevealedView';
 import { useTabBarClearance } from '@/hooks/useTabBar';
+import { readField } from '@/lib/form/readField';
 
 import { TrackedScrollView } from './TrackedScrollView';
 
@@ -17,17 +18,37 @@ interface FormScrollViewProps {
   pinned?: ReactNode;
   /** The content must scroll clear of the tab bar while the keypad is closed. */
   hasTabBar?: boolean;
+  /** Keeps `pinned` in view when the keypad closes, unless the last field needs a correction. */
+  scrollsToTopOnClose?: boolean;
   children: ReactNode;
 }
 
 /** Scrolls a form so that the focused field stays between the pinned content and the keypad. */
-export function FormScrollView({ header, pinned, hasTabBar = true, children }: FormScrollViewProps) {
-  const isKeypadOpen = useIsKeypadOpen();
+export function FormScrollView({
+  header,
+  pinned,
+  hasTabBar = true,
+  scrollsToTopOnClose = false,
+  children,
+}: FormScrollViewProps) {
+  const form = useForm();
+  const focusedField = useFormState((state) => state.focusedField);
+  const isKeypadOpen = focusedField !== null;
   const tabBarClearance = useTabBarClearance();
   const scrollRef = useRef<ScrollView>(null);
   const bodyRef = useRef<View>(null);
   const fieldRef = useRef<View>(null);
   const metricsRef = useRef({ scrollOffset: 0, viewportHeight: 0, headerHeight: 0, pinnedHeight: 0 });
+
+  useEffect(() => {
+    if (!scrollsToTopOnClose || !focusedField) return;
+    const scrollView = scrollRef.current;
+    return () => {
+      const { status } = readField(form.source.getInputs(), focusedField);
+      if (!form.getState().focusedField && (status === 'valid' || status === 'empty'))
+        scrollView?.scrollTo({ y: 0, animated: false });
+    };
+  }, [form, focusedField, scrollsToTopOnClose]);
 
   const scrollToField = () => {
     if (!bodyRef.current) return;

@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useForm, useFormSelector, useFormState } from '@/hooks/useForm';
@@ -12,6 +13,7 @@ import type { Unit } from '@/lib/quantity/units';
 import { Icon, type IconName } from '../Icon';
 import { Text, type TextProps } from '../Text';
 import { Touchable } from '../Touchable';
+import { BounceShield } from './BounceShield';
 import { FOCUS_RETENTION_PROPS } from './focusRetention';
 
 const UNIT_KEY_COUNT = 5;
@@ -20,6 +22,7 @@ const KEY_VARIANTS = {
   digit: { className: 'bg-surfaceRaised', text: { fontSize: 25 } },
   action: { className: 'bg-surface', text: { variant: 'heading', maxScale: 1.3 } },
   unit: { className: 'bg-surfaceSelected', text: { variant: 'label', color: 'accent', maxScale: 1.1 } },
+  foldUnit: { className: 'bg-surfaceSelected', text: { fontSize: 25, color: 'accent' } },
   primary: { className: 'bg-primary', text: { variant: 'heading', maxScale: 1.3 } },
 } satisfies Record<string, { className: string; text: TextProps }>;
 
@@ -90,13 +93,25 @@ function UnitKeys() {
     );
   }
   return units.map((unit) => (
-    <Key key={unit} label={unit} variant="unit" onPress={() => form.pressUnitKey(unit)} />
+    <Key
+      key={unit}
+      label={unit}
+      variant={unit === '×' ? 'foldUnit' : 'unit'}
+      onPress={() => form.pressUnitKey(unit)}
+    />
   ));
+}
+
+/** Keeps a bounced unit key from changing the unit of the following field. Any edit removes the shield. */
+function UnitKeyShield() {
+  const [initialInputs] = useState(useForm().source.getInputs);
+  return useFormSelector((inputs) => inputs === initialInputs) ? <BounceShield /> : null;
 }
 
 /** The keys that edit the form's focused field. */
 export function Keypad({ onDone }: { onDone(): void }) {
   const form = useForm();
+  const fieldName = useFormState((state) => state.focusedField?.name);
   const separator = useServices().locale.getDecimalSeparator();
   const rowClassName = clsx('flex-row gap-1.5', useViewport().height < 800 ? 'h-11' : 'h-12');
   return (
@@ -108,6 +123,7 @@ export function Keypad({ onDone }: { onDone(): void }) {
     >
       <View className={rowClassName}>
         <UnitKeys />
+        <UnitKeyShield key={fieldName} />
       </View>
       <View className={rowClassName}>
         <DigitKeys digits={['7', '8', '9']} />

@@ -15,8 +15,10 @@ interface QuantityFieldProps {
   field: FieldDefinition;
   /** Puts the label above the input, so that two fields fit in a row. */
   isCompact?: boolean;
-  /** A compact field a third of a phone wide. It has no room for its error, which the screen must show. */
+  /** A compact field a third of a phone wide. It has no room for its error. */
   isNarrow?: boolean;
+  /** If false, the parent must show the field's error. */
+  showsError?: boolean;
 }
 
 function FieldLabel({ field, isCompact }: QuantityFieldProps) {
@@ -38,12 +40,17 @@ function FieldLabel({ field, isCompact }: QuantityFieldProps) {
 }
 
 /** A number and its unit, entered on the app's keypad. */
-export function QuantityField({ field, isNarrow = false, isCompact = isNarrow }: QuantityFieldProps) {
+export function QuantityField({
+  field,
+  isNarrow = false,
+  isCompact = isNarrow,
+  showsError = !isNarrow,
+}: QuantityFieldProps) {
   const state = useField(field);
   const isStacked = useIsLargeText() || isCompact;
   const label = <FieldLabel field={field} isCompact={isCompact} />;
   return (
-    <FieldFrame field={field} state={state} showsError={!isNarrow}>
+    <FieldFrame field={field} state={state} showsError={showsError}>
       {isStacked && <View className={clsx('-mb-2 pt-2', isNarrow ? 'pl-2.5' : 'px-3.5')}>{label}</View>}
       <View
         className={clsx(

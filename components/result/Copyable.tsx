@@ -55,7 +55,7 @@ export function CopyableText({
 
 export function CopyablePill({ name, label, value }: ResultValue) {
   return (
-    <Copyable label={label} value={value}>
+    <Copyable label={label} value={value} className="items-end justify-center">
       <Pill testID={`result-${name}`} label={value.number + value.suffix} />
     </Copyable>
   );

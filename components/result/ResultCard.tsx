@@ -30,7 +30,7 @@ export function ResultCard({ summary, caption, warning, children }: ResultCardPr
           {warning && <Icon name="warning" size={18} color="warning" />}
           <Text
             variant={warning ? 'captionStrong' : 'caption'}
-            maxScale={isCollapsed ? SUMMARY_MAX_SCALE : undefined}
+            maxScale={isCollapsed ? SUMMARY_MAX_SCALE : 1.6}
             className="flex-1"
           >
             {warning ?? caption}

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { BounceShield } from '@/components/form/BounceShield';
 import { Dialog } from '@/components/overlay/Dialog';
-import { useForm } from '@/hooks/useForm';
+import { useForm, useIsKeypadOpen } from '@/hooks/useForm';
 import { useStores } from '@/hooks/useStores';
 import { useTextScale } from '@/hooks/useViewport';
 import { listUntappedSquares } from '@/lib/calculators/cellCount/countDraft';
@@ -34,6 +35,7 @@ function SaveButton({ onSeed }: { onSeed(): void }) {
   const form = useForm();
   const { cellCounter, toasts } = useStores();
   const isSaved = useIsCountSaved();
+  const isKeypadOpen = useIsKeypadOpen();
   const [untappedIndexes, setUntappedIndexes] = useState<readonly number[]>([]);
   const saveCount = () => {
     const inputs = form.source.getInputs();
@@ -50,17 +52,19 @@ function SaveButton({ onSeed }: { onSeed(): void }) {
     else cellCounter.saveCount();
   };
   return (
-    <>
+    <View className="w-1/4">
       <Button
         {...BUTTON_PROPS}
         label={isSaved ? 'Seed cells' : 'Save'}
-        className="w-1/4 !py-0"
+        className="grow !py-0"
         onPress={isSaved ? onSeed : saveCount}
       />
+      {/* Done, Save and Seed cells have the same position. */}
+      <BounceShield key={`${isKeypadOpen}-${isSaved}`} />
       {untappedIndexes.length > 0 && (
         <UntappedSquaresDialog indexes={untappedIndexes} onClose={() => setUntappedIndexes([])} />
       )}
-    </>
+    </View>
   );
 }
 

@@ -57,7 +57,7 @@ function PlanSummary({ dilution: { intermediates, terms, minimumUl } }: { diluti
         <Text
           variant="caption"
           maxScale={SUMMARY_MAX_SCALE}
-        >{`· below your ${formatVolume(minimumUl).text} minimum`}</Text>
+        >{`(below your ${formatVolume(minimumUl).text} minimum)`}</Text>
       </View>
     </>
   );

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { BounceShield } from '@/components/form/BounceShield';
 import { Notice } from '@/components/Notice';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useForm, useFormSelector, useFormState } from '@/hooks/useForm';
@@ -47,6 +48,7 @@ export function ComponentList() {
       ))}
       <Button label="Add component" icon="add" variant="secondary" disabled={isFull} onPress={addComponent} />
       {isFull && <Notice>{`A mix can have up to ${MAX_COMPONENT_COUNT} components`}</Notice>}
+      <BounceShield key={componentCount} />
     </View>
   );
 }

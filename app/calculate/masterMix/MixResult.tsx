@@ -12,7 +12,12 @@ export function MixResult() {
     case 'incomplete':
       return <ResultPrompt prompt={outcome.prompt} />;
     case 'impossibleComponent':
-      return <ResultError title={outcome.title} message={`Check the concentrations of ${outcome.name}.`} />;
+      return (
+        <ResultError
+          title={outcome.title}
+          message={`${outcome.name}: check both concentrations and their units.`}
+        />
+      );
     case 'reactionVolumeExceeded':
       return (
         <ResultError

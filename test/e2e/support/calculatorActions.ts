@@ -21,3 +21,12 @@ export async function expectRangeError(page, name, text, expectedMessage) {
   await expect(input).toHaveValue(text);
   await input.fill(validText);
 }
+
+/** Taps keypad keys by label. Requires `hasTouch`. */
+export async function tapKeys(page, ...labels) {
+  for (const label of labels) await page.getByTestId(`key-${label}`).tap();
+}
+
+export async function tapButton(page, name) {
+  await page.getByRole('button', { name, exact: true }).tap();
+}
