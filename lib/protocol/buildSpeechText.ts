@@ -1,5 +1,15 @@
+import { formatDuration } from '@/lib/time/duration';
+
 import { matchQuantities, type QuantityMatch } from './matchQuantities';
 import { UNIT_NAMES } from './unitNames';
+
+/** Shorthand, with the form of it that `matchQuantities` reads. */
+const SHORTHAND_REPLACEMENTS: readonly [RegExp, string][] = [
+  [/[ ·]([m\u00B5\u03BCu]?[Ll]|kg)(?:⁻¹|\^?[-−]1\b(?![.,]\d| ?[m\u00B5\u03BCu]?[Ll]\b))/g, '/$1'],
+  [/\b([35])['′’][- ]?(?=end|overhang|UTR|phosph|primer|cap|(?:to|and) [35]['′’])/g, '$1 prime '],
+  [/((?:\b(?:for|incubate|spin|centrifuge|wash|boil|heat)|\d ?[x×]) ?\d+)['′’](?!['′’-])/gi, '$1 min'],
+  [/((?:\b(?:for|incubate|spin|centrifuge|vortex|heat)|min) ?\d+)(?:["″”]|'')/gi, '$1 s'],
+];
 
 /** Notation outside quantities that speech engines skip or spell out. */
 const NOTATION_REPLACEMENTS: readonly [RegExp, string][] = [
@@ -8,6 +18,16 @@ const NOTATION_REPLACEMENTS: readonly [RegExp, string][] = [
   [/\bw\/w\b/gi, 'weight per weight'],
   [/\bo\/n\b/gi, 'overnight'],
   [/\b(at|to) RT\b(?!-| (?:mix|buffer|reaction|master))/g, '$1 room temperature'],
+  [/(seconds?|minutes?|hours?),? RT\b(?=$|[.,;)])/g, '$1 at room temperature'],
+  [/\bON(?= at \d+ degrees)/g, 'overnight'],
+  [/(\d) ?N(?= (?:HCl|NaOH|KOH|H[2₂]SO))/g, '$1 normal'],
+  [/(litres?|grams?|molar) ?[-–] ?(?=[\d.]+ \w*(?:litre|gram|molar))/g, '$1 to '],
+  [/(seconds?|minutes?) ?[-–] ?(?=[\d.]+ (?:minute|hour))/g, '$1 to '],
+  [/\bddH[2₂]O\b/g, 'double-distilled water'],
+  [/\bdH[2₂]O\b/g, 'distilled water'],
+  [/ [x×] ?(\d)(?=$|[.,;)](?!\d)| with\b| in\b)/g, ' $1 times'],
+  [/< ?(?=\d)/g, 'less than '],
+  [/(?<![-=])> ?(?=\d)/g, 'more than '],
   [/\bpH\b/g, 'P H'],
   [/[~≈] ?/g, 'about '],
   [/≥ ?/g, 'at least '],
@@ -64,8 +84,26 @@ function spellUnit(
     .join(' per ');
 }
 
-/** Rewrites `text` for a speech engine, with units as a scientist says them: `5 µL` becomes `5 microlitres`. */
-export function buildSpeechText(text: string): string {
+function applyReplacements(text: string, replacements: readonly [RegExp, string][]): string {
+  return replacements.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text);
+}
+
+/** Rewrites `00:30:00` and `1:30 min` with units, which keeps them from being read as a ratio or a time of day. */
+function expandClockDurations(text: string): string {
+  return text
+    .replace(/\b(\d\d?):([0-5]\d):([0-5]\d)\b/g, (clockText, hours, minutes, seconds) =>
+      /\b0/.test(clockText)
+        ? formatDuration(Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds))
+        : clockText,
+    )
+    .replace(/\b(\d\d?):([0-5]\d) ?(min|h)\b/g, (_clockText, first, second, unit) =>
+      formatDuration((Number(first) * 60 + Number(second)) * (unit === 'h' ? 60 : 1)),
+    );
+}
+
+/** Rewrites `stepText` for a speech engine, with units as a scientist says them: `5 µL` becomes `5 microlitres`. */
+export function buildSpeechText(stepText: string): string {
+  const text = applyReplacements(expandClockDurations(stepText), SHORTHAND_REPLACEMENTS);
   let speechText = '';
   let offset = 0;
   for (const quantity of matchQuantities(text)) {
@@ -76,8 +114,8 @@ export function buildSpeechText(text: string): string {
     offset = quantity.end;
   }
   speechText += text.slice(offset);
-  return NOTATION_REPLACEMENTS.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+  return applyReplacements(
     speechText.replace(/[\u00B5\u03BC][A-Za-z]+/g, (symbol) => UNIT_NAMES.get(symbol)?.plural ?? symbol),
+    NOTATION_REPLACEMENTS,
   );
 }

@@ -19,7 +19,7 @@ const NUMBER = `${DIGITS}(?:(?:${SPACE}?[×x]${SPACE}?10)?${EXPONENT}|[eE][-+]?\
 const SIGN = `(?:[-−–](?=[\\d.]+${SPACE}?(?:[°º˚℃]|o?C\\b|deg|to [-−–])))?`;
 const RANGE = `${SIGN}${NUMBER}(?:(?:${SPACE}?[-–]${SPACE}?| to ${SIGN})${NUMBER})?`;
 // A term with a leading zero belongs to a time of day.
-const RATIO = '\\d+(?::[1-9]\\d*(?:[.,]\\d+| 000)*)+';
+const RATIO = '(?!0\\d)\\d+(?::[1-9]\\d*(?:[.,]\\d+| 000)*)+(?!:?\\d)';
 
 const unitSpellings = [...UNIT_NAMES].flatMap(([symbol, { singular, plural }]) => [symbol, singular, plural]);
 const UNIT = `(?:${[...new Set(unitSpellings)]
@@ -31,8 +31,10 @@ const UNIT = `(?:${[...new Set(unitSpellings)]
 const WORD_END = '(?:(?![A-Za-z\\d])|(?<=h|min)(?=\\d))';
 const COMPOUND_UNIT = `${UNIT}${WORD_END}(?:/(?:${UNIT}|well|tube|lane|sample|reaction)${WORD_END})*`;
 
-// Excludes digits within names, such as T4, DH5α and Tween-20, but not the second number of `3x5 min` or `1h30min`.
-const WORD_START = '(?:(?<![A-Za-z\\d]|[A-Za-z]-|\\d[.,:])|(?<=\\d ?(?:[xXh]|min)))';
+// Excludes digits within names, such as T4, DH5α and Tween-20, but not the second number of `3x5 min`, `1h30min`
+// or `500 µL-1 mL`.
+const WORD_START =
+  '(?:(?<![A-Za-z\\d]|[A-Za-z]-|\\d[.,:])|(?<=\\d ?(?:[xXh]|min|[A-Za-z\\u00B5\\u03BC]{1,3}-)))';
 
 const QUANTITY_PATTERN = new RegExp(
   `${WORD_START}(?:(${RANGE})(${SPACE}{0,2}|-)(${COMPOUND_UNIT}|×|[xX](?![A-Za-z-]))|${RATIO})`,

@@ -14,8 +14,8 @@ const PREFIX = 'for ';
 export function parseDurationInput(input: string): DurationInputResult {
   const text = input.trim().replace(/\s+/g, ' ').replace(/\.$/, '').toLowerCase();
   if (text === '') return { ok: true, durationSec: null };
-  if (/^[\d.,:]+$/.test(text)) return { ok: false, error: 'missingUnit' };
   const [duration] = findDurations(PREFIX + text);
+  if (!duration && /^[\d.,:]+$/.test(text)) return { ok: false, error: 'missingUnit' };
   if (!duration || duration.end - duration.start !== text.length) return { ok: false, error: 'invalid' };
   const { durationSec } = duration;
   return durationSec >= 1 && durationSec <= MAX_DURATION_SEC

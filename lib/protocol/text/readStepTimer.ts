@@ -87,15 +87,23 @@ function isWaitingTime(text: string, duration: DurationMatch): boolean {
   return !isInNote && !isShelfLife;
 }
 
+/** An interval (`every 10 min`), a limit (`within 30 min`) or an offset that opens a clause (`24 h after seeding`). */
+function isSecondaryDuration(text: string, duration: DurationMatch): boolean {
+  const prefix = getLinePrefix(text, duration).slice(-30);
+  return (
+    /\b(?:every|within|exceed) ~?$/i.test(prefix) ||
+    (/(?:^|[.;•] )(?:(?:at|about|around) )?~?$/i.test(prefix) &&
+      /^ (?:after|before|post|prior|later)/i.test(text.slice(duration.end, duration.end + 8)))
+  );
+}
+
 /**
  * Returns the durations in a step's `text` that could be its timer. Those in the step's notes and shelf lives are
- * left out, and so is an interval ("every 10 min") unless there is nothing else.
+ * left out, and so is a secondary duration unless there is nothing else.
  */
 export function findStepDurations(text: string): DurationMatch[] {
   const durations = findDurations(text).filter((duration) => isWaitingTime(text, duration));
-  const totals = durations.filter(
-    (duration) => !/\bevery ~?$/i.test(getLinePrefix(text, duration).slice(-8)),
-  );
+  const totals = durations.filter((duration) => !isSecondaryDuration(text, duration));
   return totals.length > 0 ? totals : durations;
 }
 
