@@ -6,13 +6,13 @@ import { EmptyState } from '@/components/EmptyState';
 import { ExactAlarmNotice } from '@/components/ExactAlarmNotice';
 import { SectionLabel } from '@/components/SectionLabel';
 import { StatusBarScrim } from '@/components/StatusBarScrim';
+import { PresetSheet } from '@/components/timers/PresetSheet';
 import { TimerCard } from '@/components/timers/TimerCard';
 import { useTabBarClearance } from '@/hooks/useTabBar';
 import { useActiveTimerIds } from '@/hooks/useTimers';
 import { useViewport } from '@/hooks/useViewport';
 
 import { PermissionNotice } from './PermissionNotice';
-import { PresetSheet } from './PresetSheet';
 import { type EditorState, TimersHeader } from './TimersHeader';
 import { useHeldOrder } from './useHeldOrder';
 

@@ -5,6 +5,8 @@ import { createStore, type StoreApi, useStore } from 'zustand';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
+import { TapDebounceHost, useTapDebounce } from './TapDebounce';
+
 type OverlayStore = StoreApi<{ overlays: ReadonlyMap<string, OverlayProps> }>;
 
 interface OverlayProps {
@@ -23,6 +25,7 @@ export function Overlay(props: OverlayProps) {
   const store = useRequiredContext(OverlayContext, 'OverlayContext');
   const overlayId = useId();
   useBackButton(props.onClose);
+  useTapDebounce();
   useLayoutEffect(() => {
     store.setState(({ overlays }) => ({ overlays: new Map(overlays).set(overlayId, props) }));
   }, [store, overlayId, props]);
@@ -42,25 +45,27 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   const overlays = [...useStore(store, (state) => state.overlays)];
   return (
     <OverlayContext value={store}>
-      <View aria-hidden={overlays.length > 0} collapsable={false} className="flex-1">
-        {children}
-      </View>
-      {overlays.map(([overlayId, { label, onClose, children: content }], index) => (
-        <View
-          key={overlayId}
-          role="dialog"
-          aria-modal
-          aria-label={label}
-          aria-hidden={index < overlays.length - 1}
-          onAccessibilityEscape={onClose}
-          className="absolute inset-0 bg-background/75"
-        >
-          <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-            <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
-            {content}
-          </KeyboardAvoidingView>
+      <TapDebounceHost>
+        <View aria-hidden={overlays.length > 0} collapsable={false} className="flex-1">
+          {children}
         </View>
-      ))}
+        {overlays.map(([overlayId, { label, onClose, children: content }], index) => (
+          <View
+            key={overlayId}
+            role="dialog"
+            aria-modal
+            aria-label={label}
+            aria-hidden={index < overlays.length - 1}
+            onAccessibilityEscape={onClose}
+            className="absolute inset-0 bg-background/75"
+          >
+            <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+              <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
+              {content}
+            </KeyboardAvoidingView>
+          </View>
+        ))}
+      </TapDebounceHost>
     </OverlayContext>
   );
 }

@@ -5,36 +5,43 @@ import { useStores } from '@/hooks/useStores';
 import { usePresets } from '@/hooks/useTimers';
 import { createPresetRequest, type QuickPreset } from '@/lib/timer/preset';
 
-import { EmptyState } from '../EmptyState';
+import { Button } from '../Button';
 import { Grid } from '../Grid';
 import { Sheet } from '../overlay/Sheet';
+import { PresetSheet } from './PresetSheet';
 import { PresetTile, usePresetColumnCount } from './PresetTile';
 
 /** A sheet is narrower than a tablet's viewport. */
 const MAX_COLUMN_COUNT = 3;
 
-/** Starts one preset and closes. */
+/** Starts one preset or a new timer, and closes. */
 export function QuickTimerSheet({ onClose }: { onClose(): void }) {
   const { timers } = useStores();
   const presets = usePresets();
   const columnCount = usePresetColumnCount(presets, MAX_COLUMN_COUNT);
   const [hasStarted, setHasStarted] = useState(false);
+  const [isCreating, setIsCreating] = useState(presets.length === 0);
   useDeferredClose(hasStarted, onClose);
   const startPreset = (preset: QuickPreset) => {
     timers.startTimer(createPresetRequest(preset));
     setHasStarted(true);
   };
+  if (isCreating) return <PresetSheet onClose={onClose} />;
   return (
     <Sheet title="Quick timers" onClose={onClose}>
-      {presets.length === 0 ? (
-        <EmptyState icon="timer-outline" title="No quick timers" message="Make one on the Timers tab." />
-      ) : (
-        <Grid columnCount={columnCount} gap={8}>
-          {presets.map((preset) => (
-            <PresetTile key={preset.id} preset={preset} onPress={() => startPreset(preset)} />
-          ))}
-        </Grid>
-      )}
+      <Grid columnCount={columnCount} gap={8}>
+        {presets.map((preset) => (
+          <PresetTile key={preset.id} preset={preset} onPress={() => startPreset(preset)} />
+        ))}
+      </Grid>
+      <Button
+        label="New"
+        icon="add"
+        variant="plain"
+        maxScale={1.4}
+        className="border border-dashed border-border"
+        onPress={() => setIsCreating(true)}
+      />
     </Sheet>
   );
 }

@@ -1,7 +1,9 @@
+import { clsx } from 'clsx';
 import { useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { useActiveTimer, useActiveTimerIds } from '@/hooks/useTimers';
+import { useTextScale, useViewport } from '@/hooks/useViewport';
 import { colors } from '@/lib/theme';
 import { getTimerColor } from '@/lib/timer/describeTimer';
 
@@ -12,77 +14,109 @@ import { Countdown } from './Countdown';
 import { QuickTimerSheet } from './QuickTimerSheet';
 import { TimerSheet } from './TimerSheet';
 
-const CHIP_CLASS_NAME = 'h-12 flex-row items-center gap-1.5 rounded-full border px-4';
+const CHIP_CLASS_NAME = 'h-12 flex-row items-center justify-center gap-1.5 rounded-full border';
 const CHIP_TEXT = { variant: 'label', maxScale: 1.4 } as const;
-const CONTENT_STYLE = { gap: 8, paddingHorizontal: 16 };
+const COMPACT_CHIP_TEXT = { variant: 'label', maxScale: 1.1 } as const;
+/** The width of a typical one-line chip with its gap, and that of the strip's padding and button. */
+const CHIP_WIDTH = 150;
+const RESERVED_WIDTH = 80;
+const LIST_STYLE = { flexGrow: 0, borderRadius: 24 };
+const CONTENT_STYLE = { gap: 8 };
 
-function TimerChip({ timerId, onOpen }: { timerId: string; onOpen(timerId: string): void }) {
+interface TimerChipProps {
+  timerId: string;
+  /** Puts the name above the countdown, which about halves the width. */
+  isCompact: boolean;
+  onOpen(timerId: string): void;
+}
+
+function TimerChip({ timerId, isCompact, onOpen }: TimerChipProps) {
   const timer = useActiveTimer(timerId);
   if (!timer) return null;
   const isDone = timer.state === 'done';
   const isPaused = timer.state === 'paused';
   const color = isPaused ? 'textMuted' : getTimerColor(timer);
+  const textProps = isCompact ? COMPACT_CHIP_TEXT : CHIP_TEXT;
   return (
     <Touchable
       accessibilityHint={isPaused ? 'Paused. Opens the timer’s controls' : 'Opens the timer’s controls'}
-      className={CHIP_CLASS_NAME}
+      className={`${CHIP_CLASS_NAME} px-4`}
       style={{ borderColor: colors[color], backgroundColor: colors[isDone ? color : 'surface'] }}
       onPress={() => onOpen(timerId)}
     >
-      <Icon
-        name={isDone ? 'checkmark-circle' : isPaused ? 'pause' : 'timer-outline'}
-        size={18}
-        color={isDone ? 'background' : color}
-      />
-      <Text {...CHIP_TEXT} color={isDone ? 'background' : 'text'} numberOfLines={1} className="max-w-[150px]">
-        {timer.label}
-      </Text>
-      {isDone ? (
-        <Text {...CHIP_TEXT} color="background">
-          Done
-        </Text>
-      ) : (
-        <Countdown {...CHIP_TEXT} timer={timer} color={color} />
+      {(!isCompact || isDone || isPaused) && (
+        <Icon
+          name={isDone ? 'checkmark-circle' : isPaused ? 'pause' : 'timer-outline'}
+          size={18}
+          color={isDone ? 'background' : color}
+        />
       )}
+      <View className={isCompact ? 'items-center' : 'flex-row items-center gap-1.5'}>
+        <Text
+          {...textProps}
+          variant={isCompact ? 'captionStrong' : 'label'}
+          color={isDone ? 'background' : 'text'}
+          numberOfLines={1}
+          className={isCompact ? 'max-w-[90px]' : 'max-w-[150px]'}
+        >
+          {timer.label}
+        </Text>
+        {isDone ? (
+          <Text {...textProps} color="background">
+            Done
+          </Text>
+        ) : (
+          <Countdown {...textProps} timer={timer} color={color} />
+        )}
+      </View>
     </Touchable>
   );
 }
 
-/** A row of constant height with a chip for each timer, and a last chip that starts a preset. It has its own side padding. */
+/** A row of constant height with a chip for each timer, and a fixed button that starts one. It has its own side padding. */
 export function TimerChipStrip() {
   const timerIds = useActiveTimerIds();
+  const hasTimers = timerIds.length > 0;
+  const chipWidth = CHIP_WIDTH * Math.min(useTextScale(), CHIP_TEXT.maxScale);
+  const isCompact = timerIds.length * chipWidth > useViewport().width - RESERVED_WIDTH;
   const [openTimerId, setOpenTimerId] = useState<string | null>(null);
   const [arePresetsOpen, setArePresetsOpen] = useState(false);
   const listRef = useRef<FlatList<string>>(null);
   const closePresets = () => {
     setArePresetsOpen(false);
-    // Reaching the last chip may have scrolled the soonest timer out of view.
+    // A scrolled list would hide a new timer that ends soonest.
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   };
   return (
-    <View role="group" aria-label="Running timers" className="h-12">
+    <View
+      role="group"
+      aria-label="Running timers"
+      className={clsx('h-12 flex-row px-4', hasTimers && 'gap-2')}
+    >
       <FlatList
         ref={listRef}
         horizontal
         data={timerIds}
         keyExtractor={(timerId) => timerId}
-        renderItem={({ item }) => <TimerChip timerId={item} onOpen={setOpenTimerId} />}
+        renderItem={({ item }) => <TimerChip timerId={item} isCompact={isCompact} onOpen={setOpenTimerId} />}
         initialNumToRender={5}
         windowSize={3}
         showsHorizontalScrollIndicator={false}
+        style={LIST_STYLE}
         contentContainerStyle={CONTENT_STYLE}
-        ListFooterComponent={
-          <Touchable
-            className={`${CHIP_CLASS_NAME} border-dashed border-border`}
-            onPress={() => setArePresetsOpen(true)}
-          >
-            <Icon name="add" size={18} color="accent" />
-            <Text {...CHIP_TEXT} color="accent">
-              Quick timer
-            </Text>
-          </Touchable>
-        }
       />
+      <Touchable
+        aria-label="Quick timer"
+        className={clsx(CHIP_CLASS_NAME, 'border-dashed border-border', hasTimers ? 'w-12' : 'px-4')}
+        onPress={() => setArePresetsOpen(true)}
+      >
+        <Icon name="add" size={hasTimers ? 24 : 18} color="accent" />
+        {!hasTimers && (
+          <Text {...CHIP_TEXT} color="accent">
+            Quick timer
+          </Text>
+        )}
+      </Touchable>
       {openTimerId !== null && <TimerSheet timerIds={[openTimerId]} onClose={() => setOpenTimerId(null)} />}
       {arePresetsOpen && <QuickTimerSheet onClose={closePresets} />}
     </View>

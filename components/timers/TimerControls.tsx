@@ -7,6 +7,7 @@ import type { Timer } from '@/lib/timer/timer';
 
 import { Button } from '../Button';
 import { Icon } from '../Icon';
+import { useTouchBlocker } from '../overlay/TapDebounce';
 import { Text } from '../Text';
 
 const MAX_TEXT_SCALE = 1.2;
@@ -25,9 +26,15 @@ interface TimerControlsProps {
 /** Three slots that keep their positions in every state, so that a timer's expiry cannot redirect a tap. */
 export function TimerControls({ timer, onInteraction }: TimerControlsProps) {
   const { timers } = useStores();
+  const blockLastTouch = useTouchBlocker();
   const hasIcon = useTextScale() <= 1;
   const isDone = timer.state === 'done';
   const isPaused = timer.state === 'paused';
+  const togglePause = (timerId: string) => {
+    blockLastTouch();
+    if (isPaused) timers.resumeTimer(timerId);
+    else timers.pauseTimer(timerId);
+  };
   const getButtonProps = (applyAction: (timerId: string) => void) => ({
     maxScale: MAX_TEXT_SCALE,
     style: SLOT_STYLES.narrow,
@@ -48,7 +55,7 @@ export function TimerControls({ timer, onInteraction }: TimerControlsProps) {
         </View>
       ) : (
         <Button
-          {...getButtonProps(isPaused ? timers.resumeTimer : timers.pauseTimer)}
+          {...getButtonProps(togglePause)}
           label={isPaused ? 'Resume' : 'Pause'}
           icon={hasIcon ? (isPaused ? 'play' : 'pause') : undefined}
           variant={isPaused ? 'primary' : 'secondary'}

@@ -53,6 +53,11 @@ export function addNote(run: Run, { id, stepIndex, text, createdAt }: Note): Run
   return { ...run, notes: [...run.notes, { id, stepIndex, text: trimmedText, createdAt }] };
 }
 
+/** Keeps the note's step and time. Requires `text` that is not blank. */
+export function editNote(run: Run, noteId: string, text: string): Run {
+  return { ...run, notes: run.notes.map((note) => (note.id === noteId ? { ...note, text } : note)) };
+}
+
 export function getTimerStartCount(run: Run, stepIndex: number): number {
   return run.timerStartCounts?.[stepIndex] ?? 0;
 }

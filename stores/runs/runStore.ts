@@ -4,6 +4,7 @@ import {
   abandonOlderRuns,
   applyStepEvent,
   createRun,
+  editNote,
   endRun,
   enterStep,
   recordTimerStart,
@@ -20,6 +21,7 @@ export interface RunStore extends Collection<Run> {
   moveStep(offset: 1 | -1): void;
   jumpToStep(stepIndex: number): void;
   recordTimerStart(stepIndex: number): void;
+  editNote(noteId: string, text: string): void;
   endActiveRun(state: 'finished' | 'abandoned'): void;
   /** Applies the queued lock-screen and voice events. Every other action does this first. */
   applyPendingEvents(): void;
@@ -64,6 +66,7 @@ export function createRunStore(context: FeatureContext): RunStore {
     moveStep: (offset) => updateActiveRun((run, now) => enterStep(run, run.currentStep + offset, now)),
     jumpToStep: (stepIndex) => updateActiveRun((run, now) => enterStep(run, stepIndex, now)),
     recordTimerStart: (stepIndex) => updateActiveRun((run) => recordTimerStart(run, stepIndex)),
+    editNote: (noteId, text) => updateActiveRun((run) => editNote(run, noteId, text)),
     applyPendingEvents: () => updateActiveRun((run) => run),
   };
 }

@@ -104,6 +104,36 @@ test('a protocol is renamed and deleted from its detail', async ({ page }) => {
   await expect(getRow(page, /\d steps/)).toHaveCount(3);
 });
 
+test('closing Rename asks before it discards a typed title', async ({ page }) => {
+  await openSampleList(page);
+  await getRow(page, 'Plasmid miniprep').click();
+  await pressButton(page, 'Rename');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Midiprep');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Keep editing');
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Midiprep');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Discard');
+  await expect(page.getByRole('heading', { name: 'Plasmid miniprep' })).toBeVisible();
+});
+
+test('unreadable protocols are reported, and stay in storage', async ({ page }) => {
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (this === localStorage && key === 'meniscus.protocols' && !sessionStorage.isReadable)
+        throw new Error('The read failed');
+      return getItem.call(this, key);
+    };
+  });
+  await openSampleList(page);
+  await expect(page.getByText('Some saved protocols or runs')).toBeVisible();
+  await auditScreen(page, 'protocols-unreadable');
+  await page.evaluate(() => (sessionStorage.isReadable = 'true'));
+  await openProtocols(page);
+  await expect(getRow(page, /\d steps/)).toHaveCount(4);
+});
+
 test('starting a second run asks whether to abandon the first', async ({ page }) => {
   await openSampleList(page);
   await getRow(page, 'Western blot').click();

@@ -1,6 +1,12 @@
 import { createRun, enterStep } from '@/lib/run/transitions';
 
-import { pressButton, readCollection, recordDeviceEvents, seedCollection } from './support/actions';
+import {
+  pressButton,
+  pressKeys,
+  readCollection,
+  recordDeviceEvents,
+  seedCollection,
+} from './support/actions';
 import { auditScreen } from './support/auditScreen';
 import { expect, test } from './support/fixtures';
 import {
@@ -147,6 +153,40 @@ test('a kill keeps the step, the notes and a half-typed note on its own step', a
     { stepIndex: 0, text: 'Heat block read 93 °C' },
     { stepIndex: 0, text: 'Tube 4 popped' },
   ]);
+});
+
+test('a saved note is corrected during the run, beside a half-typed one', async ({ page }) => {
+  await startRun(page);
+  await addNote(page, 'Added tea BST');
+  const [originalNote] = (await readCollection(page, 'runs'))[0].notes;
+  await pressButton(page, 'Note');
+  await page.getByRole('textbox').fill('Tube 4');
+  await pressButton(page, 'Edit');
+  await page.getByRole('textbox').fill('Added TBST');
+  await auditScreen(page, 'run-note-edit');
+  await pressButton(page, 'Save');
+  await expect(getVisibleText(page, 'Added TBST')).toBeVisible();
+  await expect(page.getByRole('textbox')).toHaveValue('Tube 4');
+  expect((await readCollection(page, 'runs'))[0].notes).toEqual([{ ...originalNote, text: 'Added TBST' }]);
+});
+
+test('three timers, one of them typed during the run, are in view beside Quick timer', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await startRun(page);
+  await pressButton(page, 'Start timer');
+  await pressButton(page, 'Quick timer');
+  await page.getByRole('dialog').getByRole('button', { name: 'Block' }).click();
+  await pressButton(page, 'Quick timer');
+  await auditScreen(page, 'run-quick-timers');
+  await pressButton(page, 'New');
+  await pressKeys(page, '7');
+  await pressButton(page, 'Start');
+  const countdowns = getChipStrip(page).getByTestId('timer-remaining');
+  await expect(countdowns).toHaveText([/^4:/, /^6:/, /^59:/]);
+  await auditScreen(page, 'run-three-timers');
+  await page.setViewportSize({ width: 360, height: 640 });
+  await expect(countdowns.last()).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'Quick timer')).toBeInViewport({ ratio: 1 });
 });
 
 test('the step list jumps to a step, and an abandoned run exports its unsaved note', async ({ page }) => {

@@ -1,9 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { clsx } from 'clsx';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { SectionLabel } from '@/components/SectionLabel';
 import { StatusBarScrim } from '@/components/StatusBarScrim';
@@ -94,11 +96,13 @@ export function ProtocolsScreen({ navigation }: ProtocolsScreenProps<'protocols'
                 )
               }
             />
-            <View className="gap-3 px-4 pb-2">
+            <View className={clsx('gap-3 px-4', activeRun && protocols.length === 0 ? 'pb-7' : 'pb-2')}>
               {status === 'unreadable' && (
-                <Notice tone="warning">
-                  Some saved protocols or runs couldn’t be read. Meniscus tries again each time you open it.
-                </Notice>
+                <Card className="mb-1 p-3">
+                  <Notice tone="warning">
+                    Some saved protocols or runs couldn’t be read. Meniscus tries again each time you open it.
+                  </Notice>
+                </Card>
               )}
               {activeRun && <ActiveRunCard run={activeRun} onResume={() => navigation.navigate('run')} />}
               {protocols.length > 0 && <SectionLabel>Newest first</SectionLabel>}

@@ -6,11 +6,10 @@ import { Sheet } from '@/components/overlay/Sheet';
 import { TextField } from '@/components/TextField';
 import { useDeferredClose } from '@/hooks/useDeferredClose';
 import { useStores } from '@/hooks/useStores';
-import { useTimeLabels } from '@/hooks/useTimeLabels';
 import { findUnsavedDraft } from '@/lib/run/noteDraft';
 import type { Run } from '@/lib/run/run';
 
-import { NoteCard } from '../NoteCard';
+import { SavedNotes } from './SavedNotes';
 
 interface NoteFormProps {
   stepIndex: number;
@@ -68,18 +67,20 @@ function NoteForm({ stepIndex, initialText, onClose, children }: NoteFormProps) 
 /** Continues the run's unsaved note, or begins one on the current step. Closing keeps the text as a draft. */
 export function NoteSheet({ run, onClose }: { run: Run; onClose(): void }) {
   const { noteDrafts } = useStores();
-  const { formatTime } = useTimeLabels();
   // Fixed on opening: the step can change by voice while the user types.
   const [{ stepIndex, text }] = useState(
     () => findUnsavedDraft(noteDrafts.getState().records, run) ?? { stepIndex: run.currentStep, text: '' },
   );
-  const [earlierNotes] = useState(() => run.notes.filter((note) => note.stepIndex === stepIndex).reverse());
+  // Excludes the note that this sheet saves, which would resize the sheet as it closes.
+  const [initialNoteCount] = useState(run.notes.length);
+  const earlierNotes = run.notes
+    .slice(0, initialNoteCount)
+    .filter((note) => note.stepIndex === stepIndex)
+    .reverse();
   return (
     <Sheet title={`Note on step ${stepIndex + 1}`} isScrollable={false} onClose={onClose}>
       <NoteForm stepIndex={stepIndex} initialText={text} onClose={onClose}>
-        {earlierNotes.map((note) => (
-          <NoteCard key={note.id} text={note.text} time={formatTime(note.createdAt)} />
-        ))}
+        <SavedNotes notes={earlierNotes} />
       </NoteForm>
     </Sheet>
   );

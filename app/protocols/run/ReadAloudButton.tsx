@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { Button, type ButtonProps } from '@/components/Button';
+import { useTouchBlocker } from '@/components/overlay/TapDebounce';
 import { useHasVoice } from '@/hooks/useHasVoice';
 import { useServices } from '@/hooks/useServices';
 import { useSettings } from '@/hooks/useSettings';
@@ -12,6 +13,7 @@ export function ReadAloudButton({ step, ...buttonProps }: Omit<ButtonProps, 'lab
   const { speech } = useServices();
   const { speechRate } = useSettings();
   const hasVoice = useHasVoice();
+  const blockLastTouch = useTouchBlocker();
   const [spokenStep, setSpokenStep] = useState<Step | null>(null);
   if (spokenStep !== null && spokenStep !== step) setSpokenStep(null);
 
@@ -34,7 +36,10 @@ export function ReadAloudButton({ step, ...buttonProps }: Omit<ButtonProps, 'lab
       icon={spokenStep ? 'stop' : hasVoice === false ? 'volume-mute-outline' : 'volume-high-outline'}
       accessibilityHint={hasVoice === false ? 'This phone has no offline voice installed' : undefined}
       disabled={!hasVoice}
-      onPress={() => setSpokenStep(spokenStep ? null : step)}
+      onPress={() => {
+        blockLastTouch();
+        setSpokenStep(spokenStep ? null : step);
+      }}
     />
   );
 }

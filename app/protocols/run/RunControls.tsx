@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/Button';
+import { useTouchBlocker } from '@/components/overlay/TapDebounce';
 import { useBounceGuard } from '@/hooks/useBounceGuard';
 import { useStores } from '@/hooks/useStores';
 import { useIsLargeText, useViewport } from '@/hooks/useViewport';
@@ -33,10 +34,15 @@ interface RunControlsProps {
 
 export function RunControls({ step, isLastStep, onOpenNote, onFinish }: RunControlsProps) {
   const { runs } = useStores();
+  const blockLastTouch = useTouchBlocker();
   const isShort = useViewport().height < SHORT_VIEWPORT_HEIGHT;
   const isLargeText = useIsLargeText();
   const mainButton = { size: isShort ? 'large' : 'huge', maxScale: 1.35 } as const;
   const rowClassName = isShort ? 'flex-row gap-2 px-4 pt-2' : 'flex-row gap-3 px-4 pt-3';
+  const moveStep = (offset: 1 | -1) => {
+    blockLastTouch();
+    runs.moveStep(offset);
+  };
   return (
     <>
       <View className={rowClassName}>
@@ -56,7 +62,7 @@ export function RunControls({ step, isLastStep, onOpenNote, onFinish }: RunContr
           icon="chevron-back"
           variant="secondary"
           className={step.index === 0 ? 'flex-[2] opacity-60' : 'flex-[2]'}
-          onPress={() => runs.moveStep(-1)}
+          onPress={() => moveStep(-1)}
         />
         {isLastStep ? (
           <FinishButton {...mainButton} className="flex-[3]" onPress={onFinish} />
@@ -66,7 +72,7 @@ export function RunControls({ step, isLastStep, onOpenNote, onFinish }: RunContr
             label="Next"
             trailingIcon="chevron-forward"
             className="flex-[3]"
-            onPress={() => runs.moveStep(1)}
+            onPress={() => moveStep(1)}
           />
         )}
       </View>

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Dialog } from '@/components/overlay/Dialog';
+import { useTapDebounce } from '@/components/overlay/TapDebounce';
 import { StackScreen } from '@/components/StackScreen';
 import { TimerChipStrip } from '@/components/timers/TimerChipStrip';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
@@ -31,6 +32,7 @@ export function RunScreen({ navigation }: ProtocolsScreenProps<'run'>) {
   const insets = useSafeAreaInsets();
   useHiddenTabBar();
   useKeepAwake();
+  useTapDebounce();
 
   const closeOverlay = () => setOverlay(null);
   const endRun = (state: 'finished' | 'abandoned') => {

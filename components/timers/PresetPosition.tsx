@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
-import { Text } from '@/components/Text';
 import { useStores } from '@/hooks/useStores';
 import { usePresets } from '@/hooks/useTimers';
+
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
 
 const MOVES = [
   { offset: -1, icon: 'arrow-back', label: 'Move earlier' },

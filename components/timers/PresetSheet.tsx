@@ -1,10 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Keypad } from '@/components/form/Keypad';
-import { Dialog } from '@/components/overlay/Dialog';
-import { Sheet } from '@/components/overlay/Sheet';
 import { useDeferredClose } from '@/hooks/useDeferredClose';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { FormContext, useForm, useIsKeypadOpen } from '@/hooks/useForm';
@@ -13,6 +9,10 @@ import { selectColorIndex } from '@/lib/timer/selectColorIndex';
 import { createPresetRequest, type PresetDraft, type QuickPreset } from '@/lib/timer/preset';
 import { createPresetInputs, DURATION_FIELDS, MINUTES_FIELD, readPresetInputs } from '@/lib/timer/presetForm';
 
+import { Button } from '../Button';
+import { Keypad } from '../form/Keypad';
+import { DiscardDialog } from '../overlay/DiscardDialog';
+import { Sheet } from '../overlay/Sheet';
 import { DurationFields, NameField } from './PresetFields';
 import { PresetPosition } from './PresetPosition';
 
@@ -99,13 +99,7 @@ export function PresetSheet({ preset, onClose }: PresetSheetProps) {
         </FormContext>
       </Sheet>
       {isConfirmingDiscard && (
-        <Dialog
-          title="Discard changes?"
-          message="The name and duration that you typed have not been saved."
-          actions={[{ label: 'Discard', variant: 'danger', onPress: onClose }]}
-          cancelLabel="Keep editing"
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
+        <DiscardDialog onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
       )}
     </>
   );

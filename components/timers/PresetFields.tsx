@@ -1,10 +1,6 @@
 import { clsx } from 'clsx';
 import { Pressable, View } from 'react-native';
 
-import { FieldInput } from '@/components/form/FieldInput';
-import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
-import { TextField } from '@/components/TextField';
 import { useField } from '@/hooks/useField';
 import { useForm, useFormInputs, useFormSelector } from '@/hooks/useForm';
 import type { FieldDefinition } from '@/lib/form/field';
@@ -17,6 +13,11 @@ import {
   readPresetInputs,
   SECONDS_FIELD,
 } from '@/lib/timer/presetForm';
+
+import { FieldInput } from '../form/FieldInput';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
+import { TextField } from '../TextField';
 
 export function NameField() {
   const form = useForm();
