@@ -1,11 +1,15 @@
 import { clsx } from 'clsx';
 import { useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
+import { useStore } from 'zustand';
 
+import { useStores } from '@/hooks/useStores';
 import { useActiveTimer, useActiveTimerIds } from '@/hooks/useTimers';
 import { useTextScale, useViewport } from '@/hooks/useViewport';
 import { colors } from '@/lib/theme';
+import { formatCountdown } from '@/lib/time/duration';
 import { getTimerColor } from '@/lib/timer/describeTimer';
+import { isActiveTimer, type Timer } from '@/lib/timer/timer';
 
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -17,8 +21,11 @@ import { TimerSheet } from './TimerSheet';
 const CHIP_CLASS_NAME = 'h-12 flex-row items-center justify-center gap-1.5 rounded-full border';
 const CHIP_TEXT = { variant: 'label', maxScale: 1.4 } as const;
 const COMPACT_CHIP_TEXT = { variant: 'label', maxScale: 1.1 } as const;
-/** The width of a typical one-line chip with its gap, and that of the strip's padding and button. */
-const CHIP_WIDTH = 150;
+/** The mean advance width of a character in a chip, in points. */
+const CHARACTER_WIDTH = 8.2;
+/** A one-line chip's padding, icon and gaps. */
+const CHIP_SPACING = 72;
+/** The strip's padding and button. */
 const RESERVED_WIDTH = 80;
 const LIST_STYLE = { flexGrow: 0, borderRadius: 24 };
 const CONTENT_STYLE = { gap: 8 };
@@ -73,12 +80,24 @@ function TimerChip({ timerId, isCompact, onOpen }: TimerChipProps) {
   );
 }
 
+/** Returns true if one-line chips would overflow the strip. */
+function useIsCompact(): boolean {
+  const characterWidth = CHARACTER_WIDTH * Math.min(useTextScale(), CHIP_TEXT.maxScale);
+  const availableWidth = useViewport().width - RESERVED_WIDTH;
+  const estimateWidth = ({ label, durationSec }: Timer) =>
+    CHIP_SPACING + (label + formatCountdown(durationSec)).length * characterWidth;
+  return useStore(
+    useStores().timers,
+    ({ records }) =>
+      records.filter(isActiveTimer).reduce((sum, timer) => sum + estimateWidth(timer), 0) > availableWidth,
+  );
+}
+
 /** A row of constant height with a chip for each timer, and a fixed button that starts one. It has its own side padding. */
 export function TimerChipStrip() {
   const timerIds = useActiveTimerIds();
   const hasTimers = timerIds.length > 0;
-  const chipWidth = CHIP_WIDTH * Math.min(useTextScale(), CHIP_TEXT.maxScale);
-  const isCompact = timerIds.length * chipWidth > useViewport().width - RESERVED_WIDTH;
+  const isCompact = useIsCompact();
   const [openTimerId, setOpenTimerId] = useState<string | null>(null);
   const [arePresetsOpen, setArePresetsOpen] = useState(false);
   const listRef = useRef<FlatList<string>>(null);

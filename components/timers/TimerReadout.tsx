@@ -63,7 +63,9 @@ export function TimerReadout({ timer }: { timer: Timer }) {
     <>
       <View className={isStacked ? undefined : 'flex-row items-center'}>
         <View className={isStacked ? undefined : 'flex-1'}>
-          <Text variant="heading">{timer.label}</Text>
+          <Text variant="heading" maxScale={1.6}>
+            {timer.label}
+          </Text>
           <Text variant="caption" color="textMuted" maxScale={isStacked ? 1.6 : 1} numberOfLines={1}>
             {timer.state === 'running' && <EndTime timer={timer} />}
             {timer.state === 'done' && <ElapsedTime timer={timer} />}

@@ -6,8 +6,11 @@ import { UNIT_NAMES } from './unitNames';
 /** Shorthand, with the form of it that `matchQuantities` reads. */
 const SHORTHAND_REPLACEMENTS: readonly [RegExp, string][] = [
   [/[ ·]([m\u00B5\u03BCu]?[Ll]|kg)(?:⁻¹|\^?[-−]1\b(?![.,]\d| ?[m\u00B5\u03BCu]?[Ll]\b))/g, '/$1'],
-  [/\b([35])['′’][- ]?(?=end|overhang|UTR|phosph|primer|cap|(?:to|and) [35]['′’])/g, '$1 prime '],
-  [/((?:\b(?:for|incubate|spin|centrifuge|wash|boil|heat)|\d ?[x×]) ?\d+)['′’](?!['′’-])/gi, '$1 min'],
+  [/\b([35])['′’][- ]?(?=end|overhang|UTR|RACE|phosph|primer|cap|(?:to|and) [35]['′’])/g, '$1 prime '],
+  [
+    /((?:\b(?:for|incubate|spin|centrifuge|wash|boil|heat|sit|stand|ice|rpm)|\d ?[x×g]) ?\d+)['′’](?=$|[.,;)\d]| (?:\d|(?:at|in|on|with|and|then|each|RT)\b))/gim,
+    '$1 min',
+  ],
   [/((?:\b(?:for|incubate|spin|centrifuge|vortex|heat)|min) ?\d+)(?:["″”]|'')/gi, '$1 s'],
 ];
 
@@ -96,7 +99,7 @@ function expandClockDurations(text: string): string {
         ? formatDuration(Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds))
         : clockText,
     )
-    .replace(/\b(\d\d?):([0-5]\d) ?(min|h)\b/g, (_clockText, first, second, unit) =>
+    .replace(/(?<!\b(?:at|by|until) )\b(\d\d?):([0-5]\d) ?(min|h)\b/g, (_clockText, first, second, unit) =>
       formatDuration((Number(first) * 60 + Number(second)) * (unit === 'h' ? 60 : 1)),
     );
 }

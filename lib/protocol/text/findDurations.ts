@@ -26,15 +26,15 @@ const TERM = new RegExp(
     String.raw`|\b(?<phrase>half an hour|(?:a )?half[- ]hour|(?:a quarter|three[- ]quarters)(?: of an)? hour|(?:an|another|a further|an additional) hour(?: and a half)?|(?:a|another|a further|an additional) minute(?! amount))\b`,
   'giu',
 );
-/** `00:05:00`, `1:30 min` or `1:30 h`. A bare `1:30` is a ratio. */
+/** `00:05:00`, `1:30 min` or `1:30 h`. A bare `1:30` is a ratio, and `at 12:00 h` a time of day. */
 const CLOCK_TERM =
-  /(?<![\w:.])(\d{1,2}):([0-5]\d)(?::([0-5]\d)(?![\d:])| ?(min(?:ute)?s?|h(?:(?:ou)?rs?)?)\b)/g;
+  /(?<![\w:.]|\b(?:at|by|until) )(\d{1,2}):([0-5]\d)(?::([0-5]\d)(?![\d:])| ?(min(?:ute)?s?|h(?:(?:ou)?rs?)?)\b)/g;
 const RANGE_GAP = new RegExp(`^(?:${RANGE_SEPARATOR})$`);
 /** Rates (`1 min/kb`, `200 min⁻¹`), ages (`3-day-old`) and sedimentation coefficients (`16s rRNA`). */
 const NON_DURATION_SUFFIX =
   /^(?:\s?(?:\/|per )\s?[\d.,]*\s?(?:kb|bp|mm|cm)|⁻¹|\^-1|[-−]1(?!\s?[\dhm])|[- ]old\b| (?:r[RD]NA|ribosom|subunit|amplicon|gene\b))/i;
 const TIMED_PREFIX =
-  /(?:\b(?:for|incubate|spin|centrifuge|vortex|wash|rinse|boil|heat|block|shake|grow|wait)\s+|[°º˚] ?C,?\s+|\d ?[x×]\s*)~?$/i;
+  /(?:\b(?:for|incubate|spin|centrifuge|vortex|wash|rinse|boil|heat|block|shake|grow|wait|sit|stand|ice)\s+|(?:\d ?(?:[x×] ?)?g|rpm),?\s+|[°º˚] ?C,?\s+|\d ?[x×]\s*)~?$/i;
 const TIMED_SUFFIX = /^(?:\s*(?:$|[.,;)@\n\d])|\s+(?:at|in|on|with|and(?! [35]['′’])|then|each|RT)\b)/;
 
 function getPhraseSeconds(phrase: string): number {

@@ -19,7 +19,7 @@ const LABEL_PATTERNS = Object.entries({
   Wash: 'wash(?:es|ed)?',
   Rinse: 'rinse[sd]?',
   Block: '(?<!heat |heating )block(?:ed)?',
-  Fix: 'fix',
+  Fix: 'fix|(?<=were |and |then )fixed',
   Permeabilize: 'permeabili[sz]e',
   Stain: 'stain',
   Destain: 'destain',

@@ -44,6 +44,7 @@ test.each([
   [`Boil for 5', then vortex 30"`, 'Boil for 5 minutes, then vortex 30 seconds'],
   ["Primers for 5' end labelling", 'Primers for 5 prime end labelling'],
   ['Rest 00:30:00, then 1:30 min', 'Rest 30 minutes, then 1 minute 30 seconds'],
+  ["Use for 5' RACE", 'Use for 5 prime RACE'],
   ['Mix 50:25:25', 'Mix 50 to 25 to 25'],
   ['50 µg ml-1 or 10 mg·mL⁻¹', '50 micrograms per millilitre or 10 milligrams per millilitre'],
   ['500 µL-1 mL for 30 min - 1 hr', '500 microlitres to 1 millilitre for 30 minutes to 1 hour'],
