@@ -18,11 +18,17 @@ const VOLUMES_PADDING = 4;
 const ROW_CLASS_NAME = 'flex-row flex-wrap items-center gap-x-2 px-3.5';
 
 const CELL_CLASS_NAMES = {
-  inline: { title: 'flex-1 py-0.5', volumes: 'py-0.5', volume: 'min-w-[76px] items-end justify-center' },
+  inline: {
+    title: 'flex-1 py-0.5',
+    volumes: 'py-0.5',
+    volumeRow: '-my-3',
+    volume: 'min-w-[76px] items-end justify-center',
+  },
   stacked: {
     title: 'w-full pt-2',
     volumes: 'w-full py-0.5',
-    volume: 'grow basis-2/5 items-end justify-center',
+    volumeRow: '-my-2 flex-wrap content-center',
+    volume: 'min-w-[48%] items-end justify-center',
   },
 };
 
@@ -72,15 +78,15 @@ export function PipettingHeader() {
 
 function PipettingCells({ title, perReactionName, totalName, selectVolumes }: PipettingCellsProps) {
   const classNames = useCellClassNames();
-  const height = useVolumesHeight();
+  const minHeight = useVolumesHeight();
   const isBelowMinimum = useFormSelector((inputs) => selectVolumes(inputs)?.isBelowMinimum ?? false);
   return (
     <>
       <View className={classNames.title}>
         <Text maxScale={MAX_TEXT_SCALE}>{title}</Text>
       </View>
-      <View className={classNames.volumes} style={{ height }}>
-        <View className="flex-1 flex-row items-center gap-x-2">
+      <View className={classNames.volumes} style={{ minHeight }}>
+        <View className={clsx('grow flex-row items-center justify-end gap-x-2', classNames.volumeRow)}>
           <BoundResult
             name={perReactionName}
             label="volume per reaction"
