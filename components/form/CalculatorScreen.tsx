@@ -73,7 +73,7 @@ export function CalculatorScreen({
             )}
           </View>
         </KeyboardAvoidingView>
-        <KeypadDock shieldsOnClose />
+        <KeypadDock />
       </StackScreen>
     </FormContext>
   );

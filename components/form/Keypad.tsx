@@ -1,5 +1,4 @@
 import { clsx } from 'clsx';
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useForm, useFormSelector, useFormState } from '@/hooks/useForm';
@@ -11,9 +10,9 @@ import { readField } from '@/lib/form/readField';
 import type { Unit } from '@/lib/quantity/units';
 
 import { Icon, type IconName } from '../Icon';
+import { useTouchBlocker } from '../overlay/TapDebounce';
 import { Text, type TextProps } from '../Text';
 import { Touchable } from '../Touchable';
-import { BounceShield } from './BounceShield';
 import { FOCUS_RETENTION_PROPS } from './focusRetention';
 
 const UNIT_KEY_COUNT = 5;
@@ -81,6 +80,7 @@ function selectKeyUnits(units: readonly Unit[], selectedUnit: Unit): Unit[] {
 /** Keeps its height for a plain number, so that the digits stay in position from field to field. */
 function UnitKeys() {
   const form = useForm();
+  const blockLastTouch = useTouchBlocker();
   const field = useFormState((state) => state.focusedField);
   const units = useFormSelector((inputs) =>
     field ? selectKeyUnits(field.units, readField(inputs, field).unit) : [],
@@ -92,26 +92,24 @@ function UnitKeys() {
       </Text>
     );
   }
+  const selectUnit = (unit: Unit) => {
+    // A bounce would set the unit of the following field.
+    blockLastTouch();
+    form.pressUnitKey(unit);
+  };
   return units.map((unit) => (
     <Key
       key={unit}
       label={unit}
       variant={unit === '×' ? 'foldUnit' : 'unit'}
-      onPress={() => form.pressUnitKey(unit)}
+      onPress={() => selectUnit(unit)}
     />
   ));
-}
-
-/** Keeps a bounced unit key from changing the unit of the following field. Any edit removes the shield. */
-function UnitKeyShield() {
-  const [initialInputs] = useState(useForm().source.getInputs);
-  return useFormSelector((inputs) => inputs === initialInputs) ? <BounceShield /> : null;
 }
 
 /** The keys that edit the form's focused field. */
 export function Keypad({ onDone }: { onDone(): void }) {
   const form = useForm();
-  const fieldName = useFormState((state) => state.focusedField?.name);
   const separator = useServices().locale.getDecimalSeparator();
   const rowClassName = clsx('flex-row gap-1.5', useViewport().height < 800 ? 'h-11' : 'h-12');
   return (
@@ -123,7 +121,6 @@ export function Keypad({ onDone }: { onDone(): void }) {
     >
       <View className={rowClassName}>
         <UnitKeys />
-        <UnitKeyShield key={fieldName} />
       </View>
       <View className={rowClassName}>
         <DigitKeys digits={['7', '8', '9']} />

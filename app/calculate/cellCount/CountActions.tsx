@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { BounceShield } from '@/components/form/BounceShield';
 import { Dialog } from '@/components/overlay/Dialog';
-import { useForm, useIsKeypadOpen } from '@/hooks/useForm';
+import { useTouchBlocker } from '@/components/overlay/TapDebounce';
+import { useForm } from '@/hooks/useForm';
 import { useStores } from '@/hooks/useStores';
 import { useTextScale } from '@/hooks/useViewport';
 import { listUntappedSquares } from '@/lib/calculators/cellCount/countDraft';
@@ -35,9 +35,10 @@ function SaveButton({ onSeed }: { onSeed(): void }) {
   const form = useForm();
   const { cellCounter, toasts } = useStores();
   const isSaved = useIsCountSaved();
-  const isKeypadOpen = useIsKeypadOpen();
   const [untappedIndexes, setUntappedIndexes] = useState<readonly number[]>([]);
+  const blockLastTouch = useTouchBlocker();
   const saveCount = () => {
+    blockLastTouch();
     const inputs = form.source.getInputs();
     const outcome = evaluateCellCount(inputs);
     if (outcome.status !== 'solved') {
@@ -52,19 +53,17 @@ function SaveButton({ onSeed }: { onSeed(): void }) {
     else cellCounter.saveCount();
   };
   return (
-    <View className="w-1/4">
+    <>
       <Button
         {...BUTTON_PROPS}
         label={isSaved ? 'Seed cells' : 'Save'}
-        className="grow !py-0"
+        className="w-1/4 !py-0"
         onPress={isSaved ? onSeed : saveCount}
       />
-      {/* Done, Save and Seed cells have the same position. */}
-      <BounceShield key={`${isKeypadOpen}-${isSaved}`} />
       {untappedIndexes.length > 0 && (
         <UntappedSquaresDialog indexes={untappedIndexes} onClose={() => setUntappedIndexes([])} />
       )}
-    </View>
+    </>
   );
 }
 

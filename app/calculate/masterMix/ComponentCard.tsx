@@ -5,6 +5,7 @@ import { FieldList } from '@/components/form/FieldList';
 import { OptionControl } from '@/components/form/OptionControl';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
+import { useTouchBlocker } from '@/components/overlay/TapDebounce';
 import { TextField } from '@/components/TextField';
 import { useForm, useFormSelector } from '@/hooks/useForm';
 import { useRevealedView } from '@/hooks/useRevealedView';
@@ -60,7 +61,9 @@ function NameField({ index }: ComponentProps) {
 function RemoveButton({ index }: ComponentProps) {
   const form = useForm();
   const { toasts } = useStores();
+  const blockLastTouch = useTouchBlocker();
   const removeComponent = () => {
+    blockLastTouch();
     const inputs = form.source.getInputs();
     const { patch, createUndoPatch } = planComponentRemoval(inputs, index);
     const undoRemoval = () => {

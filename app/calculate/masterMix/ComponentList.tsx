@@ -2,7 +2,6 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { BounceShield } from '@/components/form/BounceShield';
 import { Notice } from '@/components/Notice';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useForm, useFormSelector, useFormState } from '@/hooks/useForm';
@@ -48,7 +47,6 @@ export function ComponentList() {
       ))}
       <Button label="Add component" icon="add" variant="secondary" disabled={isFull} onPress={addComponent} />
       {isFull && <Notice>{`A mix can have up to ${MAX_COMPONENT_COUNT} components`}</Notice>}
-      <BounceShield key={componentCount} />
     </View>
   );
 }
