@@ -8,6 +8,13 @@ const createDeviceProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/device/**/*.test.{ts,tsx}'],
+  // Repeats the preset's caller, and adds the React Compiler as in a build.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper,
 });
