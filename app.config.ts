@@ -2,8 +2,8 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
+import { APP_VERSION } from './lib/appVersion';
 import { colors } from './lib/theme';
-import { version } from './package.json';
 
 const APPLICATION_ID = 'app.meniscus.bench';
 /** The camera and audio libraries link microphone APIs, for which the App Store requires a usage description. */
@@ -13,7 +13,7 @@ export default {
   name: 'Meniscus',
   slug: 'meniscus',
   scheme: 'meniscus',
-  version,
+  version: APP_VERSION,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
@@ -68,6 +68,7 @@ export default {
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: colors.primary, sounds: ['./assets/timer_done.wav'] },
     ],
+    './plugins/withSourceMap.ts',
     '@bacons/apple-targets',
     './plugins/withWidgetSources.ts',
     ['./plugins/withNextStepShortcut.ts', { applicationId: APPLICATION_ID }],

@@ -32,6 +32,12 @@ test('the app embeds one widget extension, and both target iOS 17', () => {
   }
 });
 
+test("the app's build writes a source map", () => {
+  for (const settings of listBuildSettings(appTarget)) {
+    expect(settings.SOURCEMAP_FILE).toBe('$(DERIVED_FILE_DIR)/main.jsbundle.map');
+  }
+});
+
 test('the intents are members of both targets', () => {
   const [group] = widgetTarget.props.fileSystemSynchronizedGroups;
   // An exception removes a file from the target that owns the group, and adds it to any other.
