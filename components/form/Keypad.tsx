@@ -107,8 +107,14 @@ function UnitKeys() {
   ));
 }
 
+interface KeypadProps {
+  /** False where another button is the main action. */
+  isDonePrimary?: boolean;
+  onDone(): void;
+}
+
 /** The keys that edit the form's focused field. */
-export function Keypad({ onDone }: { onDone(): void }) {
+export function Keypad({ isDonePrimary = true, onDone }: KeypadProps) {
   const form = useForm();
   const separator = useServices().locale.getDecimalSeparator();
   const rowClassName = clsx('flex-row gap-1.5', useViewport().height < 800 ? 'h-11' : 'h-12');
@@ -148,7 +154,7 @@ export function Keypad({ onDone }: { onDone(): void }) {
         />
         <DigitKeys digits={['0']} />
         <Key label="Clear" variant="action" onPress={() => form.pressKey('clear')} />
-        <Key label="Done" variant="primary" onPress={onDone} />
+        <Key label="Done" variant={isDonePrimary ? 'primary' : 'action'} onPress={onDone} />
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useLayoutEffect, useRef, useState } from 'react';
+import { createContext, type ReactNode, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { type GestureResponderEvent, type NativeTouchEvent, View } from 'react-native';
 
 import { useRequiredContext } from '@/hooks/useRequiredContext';
@@ -19,11 +19,11 @@ export function useTouchBlocker(): () => void {
 
 /** Keeps a bounce of the tap that mounts or unmounts the caller from pressing the control that appears under it. */
 export function useTapDebounce(): void {
-  const blockLastTouch = useTouchBlocker();
+  const blockLastTouch = useEffectEvent(useTouchBlocker());
   useLayoutEffect(() => {
     blockLastTouch();
-    return blockLastTouch;
-  }, [blockLastTouch]);
+    return () => blockLastTouch();
+  }, []);
 }
 
 /** Records the position of each touch in `children`, and covers it briefly on request. */

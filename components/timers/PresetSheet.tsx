@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { useDeferredClose } from '@/hooks/useDeferredClose';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { FormContext, useForm, useIsKeypadOpen } from '@/hooks/useForm';
 import { useStores } from '@/hooks/useStores';
@@ -21,7 +20,7 @@ const ACTION_PROPS = { className: 'flex-1', maxScale: 1.3 };
 
 function DurationKeypad() {
   const form = useForm();
-  return useIsKeypadOpen() && <Keypad onDone={form.closeKeypad} />;
+  return useIsKeypadOpen() && <Keypad isDonePrimary={false} onDone={form.closeKeypad} />;
 }
 
 interface PresetSheetProps {
@@ -34,15 +33,14 @@ export function PresetSheet({ preset, onClose }: PresetSheetProps) {
   const { presets, timers } = useStores();
   const initialInputs = createPresetInputs(preset ?? EMPTY_DRAFT);
   const form = useDraftForm(DURATION_FIELDS, initialInputs, preset ? undefined : MINUTES_FIELD);
-  const [status, setStatus] = useState<'editing' | 'rejected' | 'accepted'>('editing');
+  const [isRejected, setIsRejected] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  useDeferredClose(status === 'accepted', onClose);
 
   const submitDraft = (applyDraft: (draft: PresetDraft) => void) => {
-    if (status === 'accepted') return;
     const reading = readPresetInputs(form.source.getInputs());
-    setStatus(reading.ok ? 'accepted' : 'rejected');
-    if (reading.ok) applyDraft(reading.draft);
+    if (!reading.ok) return setIsRejected(true);
+    applyDraft(reading.draft);
+    onClose();
   };
   const saveDraft = (draft: PresetDraft) =>
     preset ? presets.updatePreset(preset.id, draft) : presets.addPreset(draft);
@@ -51,13 +49,13 @@ export function PresetSheet({ preset, onClose }: PresetSheetProps) {
     timers.startTimer(createPresetRequest({ ...draft, colorIndex }));
   };
   const deletePreset = ({ id }: QuickPreset) => {
-    setStatus('accepted');
     presets.deletePreset(id);
+    onClose();
   };
   const requestClose = () => {
     const inputs = form.source.getInputs();
     const hasChanges = Object.entries(initialInputs).some(([key, text]) => inputs[key] !== text);
-    if (hasChanges && status !== 'accepted') setIsConfirmingDiscard(true);
+    if (hasChanges) setIsConfirmingDiscard(true);
     else onClose();
   };
 
@@ -94,7 +92,7 @@ export function PresetSheet({ preset, onClose }: PresetSheetProps) {
       <Sheet title={preset ? 'Edit quick timer' : 'New timer'} footer={footer} onClose={requestClose}>
         <FormContext value={form}>
           <NameField />
-          <DurationFields isRequired={status === 'rejected'} />
+          <DurationFields isRequired={isRejected} />
           {preset && <PresetPosition presetId={preset.id} />}
         </FormContext>
       </Sheet>

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { useDeferredClose } from '@/hooks/useDeferredClose';
 import { useStores } from '@/hooks/useStores';
 import { usePresets } from '@/hooks/useTimers';
 import { createPresetRequest, type QuickPreset } from '@/lib/timer/preset';
@@ -19,12 +18,10 @@ export function QuickTimerSheet({ onClose }: { onClose(): void }) {
   const { timers } = useStores();
   const presets = usePresets();
   const columnCount = usePresetColumnCount(presets, MAX_COLUMN_COUNT);
-  const [hasStarted, setHasStarted] = useState(false);
   const [isCreating, setIsCreating] = useState(presets.length === 0);
-  useDeferredClose(hasStarted, onClose);
   const startPreset = (preset: QuickPreset) => {
     timers.startTimer(createPresetRequest(preset));
-    setHasStarted(true);
+    onClose();
   };
   if (isCreating) return <PresetSheet onClose={onClose} />;
   return (

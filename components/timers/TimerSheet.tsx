@@ -1,6 +1,6 @@
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useDeferredClose } from '@/hooks/useDeferredClose';
 import { useStores } from '@/hooks/useStores';
 import { isActiveTimer } from '@/lib/timer/timer';
 
@@ -17,7 +17,9 @@ export function TimerSheet({ timerIds, onClose }: TimerSheetProps) {
   const hasActiveTimer = useStore(useStores().timers, ({ records }) =>
     records.some((timer) => timerIds.includes(timer.id) && isActiveTimer(timer)),
   );
-  useDeferredClose(!hasActiveTimer, onClose);
+  useEffect(() => {
+    if (!hasActiveTimer) onClose();
+  }, [hasActiveTimer, onClose]);
   return (
     <Sheet title={timerIds.length === 1 ? 'Timer' : 'Timers'} onClose={onClose}>
       {timerIds.map((timerId) => (

@@ -1,11 +1,12 @@
 import { buildSpeechText } from '@/lib/protocol/buildSpeechText';
+import { joinQuantities } from '@/lib/protocol/joinQuantities';
+import { truncateText } from '@/lib/protocol/truncateText';
 import type { Step } from '@/lib/protocol/protocol';
 import type { Run } from '@/lib/run/run';
 import { getTimerColor } from '@/lib/timer/describeTimer';
 import { getEndTime, listRunningTimers, type Timer } from '@/lib/timer/timer';
 
 import type { ActivityRun, ActivitySnapshot, ActivityStep, ActivityTimer } from './activitySnapshot';
-import { truncateText } from './truncateText';
 
 // In code points. They fit the lock screen, and keep a Live Activity's content under its limit of 4 KB.
 const MAX_STEP_LENGTH = 110;
@@ -22,7 +23,7 @@ export interface ActivitySource {
 }
 
 const buildStep = ({ text }: Step, index: number): ActivityStep => ({
-  text: truncateText(text, MAX_STEP_LENGTH),
+  text: joinQuantities(truncateText(text, MAX_STEP_LENGTH)),
   speechText: `Step ${index + 1}. ${buildSpeechText(text)}`,
 });
 

@@ -7,11 +7,11 @@ import { Button } from '@/components/Button';
 import { Sheet } from '@/components/overlay/Sheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useDeferredClose } from '@/hooks/useDeferredClose';
 import { useStores } from '@/hooks/useStores';
 import { useTextScale, useViewport } from '@/hooks/useViewport';
 import { formatCount } from '@/lib/formatCount';
-import { abbreviateStepText } from '@/lib/protocol/abbreviateStepText';
+import { joinQuantities } from '@/lib/protocol/joinQuantities';
+import { truncateText } from '@/lib/protocol/truncateText';
 import type { Step } from '@/lib/protocol/protocol';
 import type { Run } from '@/lib/run/run';
 import { formatDuration } from '@/lib/time/duration';
@@ -45,7 +45,7 @@ function StepOption({ step, isCurrent, noteCount, onSelect }: StepOptionProps) {
     >
       <StepNumber stepIndex={step.index} isCurrent={isCurrent} />
       <View className="flex-1 gap-0.5">
-        <Text>{abbreviateStepText(step.text, MAX_TEXT_LENGTH)}</Text>
+        <Text>{joinQuantities(truncateText(step.text, MAX_TEXT_LENGTH))}</Text>
         {details.length > 0 && (
           <Text variant="caption" color={isCurrent ? 'accent' : 'textMuted'}>
             {details.join(' · ')}
@@ -67,12 +67,9 @@ export function StepListSheet({ run, onAbandon, onClose }: StepListSheetProps) {
   const { steps } = run.protocol;
   const height = Math.min(steps.length * ESTIMATED_ROW_HEIGHT * useTextScale(), useViewport().height * 0.7);
   const [initialIndex] = useState(Math.max(run.currentStep - 1, 0));
-  const [hasJumped, setHasJumped] = useState(false);
-  useDeferredClose(hasJumped, onClose);
   const jumpToStep = (stepIndex: number) => {
-    if (hasJumped) return;
     runs.jumpToStep(stepIndex);
-    setHasJumped(true);
+    onClose();
   };
   return (
     <Sheet

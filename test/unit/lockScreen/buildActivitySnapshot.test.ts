@@ -17,7 +17,7 @@ test("carries each step's text and speech, and the running timers soonest first"
       currentStep: 0,
       appliedEventIds: [],
       steps: [
-        { text: 'Add 5 µL.', speechText: 'Step 1. Add 5 microlitres.' },
+        { text: 'Add 5\u00A0µL.', speechText: 'Step 1. Add 5 microlitres.' },
         { text: 'Mix.', speechText: 'Step 2. Mix.' },
       ],
     },

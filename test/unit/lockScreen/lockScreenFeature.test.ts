@@ -200,7 +200,7 @@ describe('snapshots', () => {
 
     services.lifecycle.setForeground(false);
     await flushPromises();
-    expect(services.liveActivity.getContent().step.text).toBe('Add 5 µL.');
+    expect(services.liveActivity.getContent().step.text).toBe('Add 5\u00A0µL.');
   });
 
   test.each(['🧬', '\u0001'])("the longest content of %j fits ActivityKit's 4 KB", async (character) => {

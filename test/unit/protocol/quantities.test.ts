@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
-import { abbreviateStepText } from '@/lib/protocol/abbreviateStepText';
 import { buildSpeechText } from '@/lib/protocol/buildSpeechText';
 import { findQuantities } from '@/lib/protocol/findQuantities';
 import { joinQuantities } from '@/lib/protocol/joinQuantities';
+import { truncateText } from '@/lib/protocol/truncateText';
 
 test.each([
   ['Block in 10 mL of 5% milk for 1 h.', ['10 mL', '5%', '1 h']],
@@ -65,7 +65,7 @@ test.each([
   ['Then add 500 mL', 'Then add…'],
   ['🧪'.repeat(20), `${'🧪'.repeat(13)}…`],
 ])('abbreviates "%s" without cutting a quantity', (text, expectedText) => {
-  expect(abbreviateStepText(text, 13)).toBe(expectedText);
+  expect(joinQuantities(truncateText(text, 14))).toBe(expectedText);
 });
 
 test('joining quantities changes nothing but spaces', () => {

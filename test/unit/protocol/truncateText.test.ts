@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { truncateText } from '@/lib/activity/truncateText';
+import { truncateText } from '@/lib/protocol/truncateText';
 
 test.each([
   ['Add 5 µL of DNA.', 16, 'Add 5 µL of DNA.'],

@@ -1,4 +1,4 @@
-import { findQuantities } from '@/lib/protocol/findQuantities';
+import { findQuantities } from './findQuantities';
 
 /**
  * Returns `text` as one line of at most `maxLength` code points. It is cut between words where possible,
