@@ -4,6 +4,7 @@ import { Grid } from '@/components/Grid';
 import { TabScreen } from '@/components/TabScreen';
 import { useViewport } from '@/hooks/useViewport';
 
+import { ActiveRunButton } from './ActiveRunButton';
 import { DilutionCard } from './DilutionCard';
 import type { CalculateRoutes } from './routes';
 import { TOOL_ROWS, ToolRow } from './ToolRow';
@@ -11,7 +12,7 @@ import { TOOL_ROWS, ToolRow } from './ToolRow';
 export function HubScreen({ navigation }: NativeStackScreenProps<CalculateRoutes, 'hub'>) {
   const { isWide } = useViewport();
   return (
-    <TabScreen overline="Meniscus" title="Calculate">
+    <TabScreen overline="Meniscus" title="Calculate" action={<ActiveRunButton />}>
       <Grid columnCount={isWide ? 2 : 1}>
         <DilutionCard onPress={() => navigation.navigate('dilution')} />
         {TOOL_ROWS.map((row) => (

@@ -90,7 +90,7 @@ test('Acceptance 11: Lock-screen Next, with the app killed', async ({ page }) =>
   await saveScreenshot(page, 'lock-screen-killed');
 
   await pressButton(page, 'Open app');
-  await resumeRun(page);
+  await pressButton(page, 'Continue step 3');
   await expectLoggedSteps(page, [0, 1, 2]);
   expect(Date.parse((await readRun(page)).stepLog[2].enteredAt)).toBe(timestamp);
 });

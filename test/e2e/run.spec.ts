@@ -292,3 +292,21 @@ test('every screen holds the longest allowed text', async ({ page }) => {
   await pressButton(page, 'Finish');
   await auditScreen(page, 'longest-summary');
 });
+
+test('the hub returns to the run in progress in one tap', async ({ page }) => {
+  await startRun(page);
+  await pressButton(page, 'Next');
+  await page.reload();
+  await expect(getButton(page, 'Continue step 2')).toBeVisible();
+  await auditScreen(page, 'hub-with-run');
+  await pressButton(page, 'Continue step 2');
+  await expectStep(page, 2);
+  await pressButton(page, 'Leave run');
+  await expect(getButton(page, 'Resume')).toBeVisible();
+  await page.getByTestId('tab-timers').click();
+  await page.getByTestId('tab-protocols').click();
+  await expect(getButton(page, 'Resume')).toBeVisible();
+  await page.getByTestId('tab-calculate').click();
+  await pressButton(page, 'Continue step 2');
+  await expectStep(page, 2);
+});
