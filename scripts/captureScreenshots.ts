@@ -60,9 +60,9 @@ async function captureCalculators(page: Page): Promise<void> {
 async function captureBenchScreens(page: Page): Promise<void> {
   const { captureScreen, pressButton, pressControls } = createControls(page);
   await pressControls('tab-timers');
-  await pressButton(/^Start Wash/);
+  await pressButton(/^Wash \d/);
   await page.clock.fastForward(95_000);
-  await pressButton(/^Start Spin/);
+  await pressButton(/^Spin \d/);
   await page.clock.fastForward(17_000);
   await captureScreen('timers');
   await pressControls('tab-protocols');
