@@ -3,9 +3,9 @@ import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { TabScreen } from '@/components/TabScreen';
 import { useViewport } from '@/hooks/useViewport';
+import { APP_VERSION } from '@/lib/appVersion';
 import type { FieldDefinition } from '@/lib/form/field';
 import { EXTRA_PERCENT_FIELD, MINIMUM_VOLUME_FIELD } from '@/lib/form/sharedFields';
-import { version } from '@/package.json';
 
 import { DeleteAllDataButton } from './DeleteAllDataButton';
 import { HandsFreeSection } from './HandsFreeSection';
@@ -21,7 +21,7 @@ const MINIMUM_SETTING_FIELD: FieldDefinition = {
 export function SettingsScreen() {
   const columnCount = useViewport().isWide ? 2 : 1;
   return (
-    <TabScreen overline={`Meniscus ${version}`} title="Settings">
+    <TabScreen overline={`Meniscus ${APP_VERSION}`} title="Settings">
       <SectionLabel>Calculators</SectionLabel>
       <Grid columnCount={columnCount}>
         <QuantitySettingRow

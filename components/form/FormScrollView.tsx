@@ -78,7 +78,7 @@ export function FormScrollView({
     <TrackedScrollView
       ref={scrollRef}
       contentContainerStyle={{ paddingBottom: isKeypadOpen || !hasTabBar ? REVEAL_MARGIN : tabBarClearance }}
-      stickyHeaderIndices={isKeypadOpen ? [1] : []}
+      stickyHeaderIndices={isKeypadOpen ? [1, 3] : [3]}
       onScroll={({ nativeEvent }) => updateMetrics({ scrollOffset: nativeEvent.contentOffset.y })}
       onLayout={({ nativeEvent }) => updateLayout({ viewportHeight: nativeEvent.layout.height })}
     >
@@ -99,6 +99,8 @@ export function FormScrollView({
       <View ref={bodyRef} collapsable={false} className="gap-1.5 px-4">
         <RevealViewContext value={revealField}>{children}</RevealViewContext>
       </View>
+      {/* Always sticky: with no sticky child, React Native stops tracking the offset and later misplaces `pinned`. */}
+      <View />
     </TrackedScrollView>
   );
 }

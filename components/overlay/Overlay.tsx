@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useId, useLayoutEffect, useState } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { useBackButton } from '@/hooks/useBackButton';
@@ -26,6 +26,10 @@ export function Overlay(props: OverlayProps) {
   const overlayId = useId();
   useBackButton(props.onClose);
   useTapDebounce();
+  // `KeyboardAvoidingView` ignores a keyboard that is already open. iOS reports a suppressed one with a height of 0.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible() && Keyboard.metrics()?.height) Keyboard.dismiss();
+  }, []);
   useLayoutEffect(() => {
     store.setState(({ overlays }) => ({ overlays: new Map(overlays).set(overlayId, props) }));
   }, [store, overlayId, props]);

@@ -9,9 +9,10 @@ interface InstructionPartProps {
   children: ReactNode;
 }
 
-function InstructionWords({ text }: { text: string }) {
+/** Spaced by padding, because with a gap Yoga can wrap a content-sized row on a rounding error. */
+function InstructionWords({ text, className }: { text: string; className: string }) {
   return (
-    <Text variant="caption" color="textMuted" maxScale={1.6}>
+    <Text variant="caption" color="textMuted" maxScale={1.6} className={className}>
       {text}
     </Text>
   );
@@ -20,10 +21,10 @@ function InstructionWords({ text }: { text: string }) {
 /** A value with the words around it, such as "+", 900 µL, "diluent". It wraps as a unit. */
 export function InstructionPart({ prefix, suffix, children }: InstructionPartProps) {
   return (
-    <View className="min-h-11 max-w-full flex-row flex-wrap content-center items-center gap-x-1">
-      {prefix && <InstructionWords text={prefix} />}
+    <View className="min-h-11 max-w-full flex-row flex-wrap content-center items-center">
+      {prefix && <InstructionWords text={prefix} className="pr-1" />}
       {children}
-      {suffix && <InstructionWords text={suffix} />}
+      {suffix && <InstructionWords text={suffix} className="px-1" />}
     </View>
   );
 }

@@ -32,7 +32,7 @@ export function TubeStep({ title, strength, concentration, children }: TubeStepP
           </Text>
           {concentration}
         </View>
-        <View className="max-w-full flex-row flex-wrap gap-x-1 self-start">{children}</View>
+        <View className="max-w-full flex-row flex-wrap self-start">{children}</View>
       </View>
     </View>
   );

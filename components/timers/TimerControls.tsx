@@ -13,8 +13,8 @@ import { Text } from '../Text';
 const MAX_TEXT_SCALE = 1.2;
 
 const SLOT_STYLES = {
-  wide: { flex: 6, paddingHorizontal: 2 },
-  narrow: { flex: 5, paddingHorizontal: 2 },
+  wide: { flex: 6, paddingLeft: 2, paddingRight: 2 },
+  narrow: { flex: 5, paddingLeft: 2, paddingRight: 2 },
 };
 
 interface TimerControlsProps {

@@ -8,7 +8,8 @@ function createSlug(title: string): string {
 
 /** Returns a name such as `western-blot-2027-01-07-1420.json`, with `startedAt` in `timeZone`. */
 export function createExportFileName(title: string, startedAt: string, timeZone: string): string {
-  const parts = new Intl.DateTimeFormat('en-GB', {
+  // Hermes on iOS has no dependable `formatToParts`.
+  const dateText = new Intl.DateTimeFormat('en-GB', {
     timeZone,
     year: 'numeric',
     month: '2-digit',
@@ -16,9 +17,7 @@ export function createExportFileName(title: string, startedAt: string, timeZone:
     hour: '2-digit',
     minute: '2-digit',
     hourCycle: 'h23',
-  }).formatToParts(Date.parse(startedAt));
-  const { year, month, day, hour, minute } = Object.fromEntries(
-    parts.map(({ type, value }) => [type, value]),
-  );
+  }).format(Date.parse(startedAt));
+  const [day, month, year, hour, minute] = dateText.split(/\D+/);
   return `${createSlug(title)}-${year}-${month}-${day}-${hour}${minute}.json`;
 }

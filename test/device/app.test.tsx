@@ -9,7 +9,7 @@ import { scheduleNotificationAsync } from 'expo-notifications';
 import { shareAsync } from 'expo-sharing';
 import { speak } from 'expo-speech';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { Dimensions } from 'react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 
 import { createPayloadJson, encodeWithZlib } from '../unit/protocol/payloads';
 import { registerNativeStyles } from './registerNativeStyles';
@@ -72,16 +72,28 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 /** Longer than every bounce guard, deferred close and storage debounce. */
 const SETTLE_TIME_MS = 600;
 const STEPS = [{ text: 'Add 5 µL of enzyme.' }, { text: 'Incubate.', durationSec: 600 }];
+/** Yoga prefers a longhand whatever the order, so one from a class defeats an inline shorthand, unlike in CSS. */
+const LONGHANDS = {
+  flex: ['flexGrow', 'flexShrink', 'flexBasis'],
+  marginHorizontal: ['marginLeft', 'marginRight'],
+  marginVertical: ['marginTop', 'marginBottom'],
+  paddingHorizontal: ['paddingLeft', 'paddingRight'],
+  paddingVertical: ['paddingTop', 'paddingBottom'],
+};
 
 let Root;
 
 const advanceTime = (durationMs = SETTLE_TIME_MS) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
-/** Returns the classes that reached a native view uncompiled. */
+/** Returns the classes that reached a native view uncompiled, and the styles with an overridden shorthand. */
 function findIgnoredStyles() {
-  return screen.UNSAFE_root.findAll(({ type }) => typeof type === 'string').flatMap(
-    ({ props }) => props.className || [],
-  );
+  return screen.UNSAFE_root.findAll(({ type }) => typeof type === 'string').flatMap(({ props }) => {
+    const style = StyleSheet.flatten(props.style) ?? {};
+    const isOverridden = Object.entries(LONGHANDS).some(
+      ([shorthand, longhands]) => shorthand in style && longhands.every((longhand) => longhand in style),
+    );
+    return props.className || (isOverridden ? style : []);
+  });
 }
 
 async function pressElement(element) {

@@ -10,7 +10,7 @@ import { TextField } from '@/components/TextField';
 import { useForm, useFormSelector } from '@/hooks/useForm';
 import { useRevealedView } from '@/hooks/useRevealedView';
 import { useStores } from '@/hooks/useStores';
-import { useIsLargeText } from '@/hooks/useViewport';
+import { useIsLargeText, useTextScale } from '@/hooks/useViewport';
 import {
   findEmptyComponentField,
   getComponentModeGroup,
@@ -105,10 +105,13 @@ export function ComponentCard({ index }: ComponentProps) {
     >
       <View className="flex-row flex-wrap items-center justify-between gap-1">
         <NameField index={index} />
-        <OptionControl
-          group={getComponentModeGroup(index)}
-          selectField={(inputs) => findEmptyComponentField(inputs, index)}
-        />
+        {/* Without a width, Yoga stretches the control's `grow` options over the whole row. */}
+        <View className={useTextScale() > 1 ? 'w-32' : 'w-[105px]'}>
+          <OptionControl
+            group={getComponentModeGroup(index)}
+            selectField={(inputs) => findEmptyComponentField(inputs, index)}
+          />
+        </View>
         <RemoveButton index={index} />
       </View>
       <FieldList getFields={(inputs) => listComponentFields(inputs)[index] ?? []} isCompact />

@@ -55,23 +55,26 @@ export function formatOptionalVolume(volumeUl: Fraction | undefined): FormattedQ
 export function PipettingHeader() {
   const classNames = useCellClassNames();
   return (
-    <View className={clsx(ROW_CLASS_NAME, 'py-2.5')}>
-      <Text
-        role="heading"
-        variant="captionStrong"
-        color="accent"
-        maxScale={MAX_TEXT_SCALE}
-        className={classNames.title}
-      >
-        Mix in one tube
-      </Text>
-      {['Per reaction', 'Total'].map((title) => (
-        <View key={title} className={classNames.volume}>
-          <Text variant="caption" color="textMuted" maxScale={MAX_TEXT_SCALE}>
-            {title}
-          </Text>
-        </View>
-      ))}
+    // The padding is outside the row, because Yoga would include it in the base of a percentage `minWidth`.
+    <View className="px-3.5 py-2.5">
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Text
+          role="heading"
+          variant="captionStrong"
+          color="accent"
+          maxScale={MAX_TEXT_SCALE}
+          className={classNames.title}
+        >
+          Mix in one tube
+        </Text>
+        {['Per reaction', 'Total'].map((title) => (
+          <View key={title} className={classNames.volume}>
+            <Text variant="caption" color="textMuted" maxScale={MAX_TEXT_SCALE}>
+              {title}
+            </Text>
+          </View>
+        ))}
+      </View>
     </View>
   );
 }

@@ -37,7 +37,7 @@ function WellInstruction() {
       <Text variant="caption" color="accent" maxScale={1.6}>
         Then add to each well
       </Text>
-      <View className="-mt-1.5 flex-row flex-wrap gap-x-1">
+      <View className="-mt-1.5 flex-row flex-wrap">
         <InstructionPart suffix="mix">
           <BoundResult
             name="table-mixVolumePerWell"
