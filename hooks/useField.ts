@@ -1,11 +1,13 @@
-import { type FieldDefinition, getFieldEntry, getStorageKey } from '@/lib/form/field';
-import { type FieldReading, readField, readFieldEntry } from '@/lib/form/readField';
+import { type FieldDefinition, getStorageKey } from '@/lib/form/field';
+import { type FieldReading, readField } from '@/lib/form/readField';
+import type { Unit } from '@/lib/quantity/units';
 
 import { useFormSelector, useFormState } from './useForm';
 
 export interface FieldState {
-  text: string;
-  reading: FieldReading;
+  unit: Unit;
+  /** The two readings of the text, if it is ambiguous. */
+  ambiguity: Extract<FieldReading, { status: 'ambiguous' }> | null;
   isFocused: boolean;
   /** The field is required, and has lost focus while empty. */
   isMissing: boolean;
@@ -17,21 +19,23 @@ function getErrorMessage(reading: FieldReading, isBlurred: boolean | undefined):
   return reading.status === 'invalid' && isBlurred !== false ? reading.message : null;
 }
 
+/** Returns the state around a field's text, which most keystrokes leave unchanged. */
 export function useField(field: FieldDefinition): FieldState {
   const key = getStorageKey(field);
-  const entry = useFormSelector((inputs) => getFieldEntry(inputs, field));
   const isFocused = useFormState(
     ({ focusedField }) => focusedField !== null && getStorageKey(focusedField) === key,
   );
   const isBlurred = useFormState(({ blurredFields }) => blurredFields[key]);
-  const reading = readFieldEntry(entry, field);
-  return {
-    text: entry.text,
-    reading,
-    isFocused,
-    isMissing: reading.status === 'empty' && !field.isOptional && isBlurred === true,
-    errorMessage: getErrorMessage(reading, isBlurred),
-  };
+  return useFormSelector((inputs) => {
+    const reading = readField(inputs, field);
+    return {
+      unit: reading.unit,
+      ambiguity: reading.status === 'ambiguous' ? reading : null,
+      isFocused,
+      isMissing: reading.status === 'empty' && !field.isOptional && isBlurred === true,
+      errorMessage: getErrorMessage(reading, isBlurred),
+    };
+  });
 }
 
 /** Returns the first error of `fields` with its field's label, or null. */

@@ -1,13 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useStore } from 'zustand';
 
 import type { Run } from '@/lib/run/run';
 import type { CollectionState } from '@/stores/persistence/persistCollection';
 
-import { useRetainedValue } from './useRetainedValue';
+import { useSnapshotWhileFocused } from './useSnapshotWhileFocused';
 import { useStores } from './useStores';
-
-const NO_RUNS: readonly Run[] = [];
 
 const selectStatus = ({ status }: CollectionState<unknown>) => status;
 
@@ -22,11 +19,8 @@ export function useProtocolDataStatus(): CollectionState<unknown>['status'] {
   return statuses.includes('loading') ? 'loading' : statuses.includes('unreadable') ? 'unreadable' : 'ready';
 }
 
-/** Returns all runs as of the calling screen's last focused render, so that a step change renders no covered screen. */
+/** Returns all runs. A step change renders no covered screen. */
 export function useRunsWhileFocused(): readonly Run[] {
-  const isFocused = useIsFocused();
-  return (
-    useRetainedValue(useStore(useStores().runs, ({ records }) => (isFocused ? records : undefined))) ??
-    NO_RUNS
-  );
+  const { runs } = useStores();
+  return useSnapshotWhileFocused(runs.subscribe, () => runs.getState().records);
 }

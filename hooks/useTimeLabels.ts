@@ -25,12 +25,16 @@ export function useTimeLabels(): TimeLabels {
   const navigation = useNavigation();
   const [{ now, timeFormat }, setCalendar] = useState(() => readCalendar(services));
   useEffect(() => {
-    const refreshCalendar = () => setCalendar(readCalendar(services));
+    const refreshCalendar = () => {
+      const calendar = readCalendar(services);
+      const isSameDate = formatDate(calendar.now, timeFormat) === formatDate(now, timeFormat);
+      if (!isSameDate || calendar.timeFormat !== timeFormat) setCalendar(calendar);
+    };
     return combineSubscriptions([
       navigation.addListener('focus', refreshCalendar),
       services.lifecycle.subscribe(refreshCalendar),
     ]);
-  }, [navigation, services]);
+  }, [navigation, services, now, timeFormat]);
   return {
     formatTime: (timestamp) => formatClockTime(Date.parse(timestamp), timeFormat),
     formatDate: (timestamp) => formatDate(Date.parse(timestamp), timeFormat),

@@ -20,13 +20,12 @@ interface FieldFrameProps {
 /** The card around a field, with its focus ring, its error, and the choice between two readings of ambiguous text. */
 export function FieldFrame({
   field,
-  state: { reading, isFocused, isMissing, errorMessage },
+  state: { ambiguity, isFocused, isMissing, errorMessage },
   showsError,
   children,
 }: FieldFrameProps) {
   const form = useForm();
-  const isAmbiguous = reading.status === 'ambiguous';
-  const frameRef = useRevealedView(isFocused, isAmbiguous);
+  const frameRef = useRevealedView(isFocused, ambiguity !== null);
 
   const restingBorder = isMissing || errorMessage ? 'border-dangerText' : 'border-border';
   return (
@@ -43,18 +42,18 @@ export function FieldFrame({
           <Notice tone="error">{errorMessage}</Notice>
         </View>
       )}
-      {isAmbiguous && (
+      {ambiguity && (
         <View className="gap-2 px-3.5 pb-2.5">
-          <Notice tone="warning">{`${reading.numberText} can be read two ways. Which one?`}</Notice>
+          <Notice tone="warning">{`${ambiguity.numberText} can be read two ways. Which one?`}</Notice>
           <View className="flex-row flex-wrap gap-2">
-            {reading.readings.map((text) => (
+            {ambiguity.readings.map((text) => (
               <Button
                 key={text}
                 label={text}
                 variant="secondary"
                 size="small"
                 className="grow"
-                onPress={() => form.setEntry(field, { text, unit: reading.unit, knownSeparator: '.' })}
+                onPress={() => form.setEntry(field, { text, unit: ambiguity.unit, knownSeparator: '.' })}
               />
             ))}
           </View>

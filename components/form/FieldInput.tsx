@@ -2,10 +2,10 @@ import { useEffect, useRef, useState } from 'react';
 import { Keyboard, Platform, TextInput } from 'react-native';
 
 import type { FieldState } from '@/hooks/useField';
-import { useForm, useFormState } from '@/hooks/useForm';
+import { useForm, useFormSelector, useFormState } from '@/hooks/useForm';
 import { useTextScale } from '@/hooks/useViewport';
 import { estimateWidthEm, fitFontSize } from '@/lib/fitFontSize';
-import type { FieldDefinition } from '@/lib/form/field';
+import { type FieldDefinition, getFieldEntry } from '@/lib/form/field';
 import { colors, type TextVariant, typography } from '@/lib/theme';
 
 import { useTextStyle } from '../Text';
@@ -20,14 +20,10 @@ interface FieldInputProps {
 }
 
 /** A real text input with the system keyboard suppressed. The form store owns its text, selection and focus. */
-export function FieldInput({
-  field,
-  state: { text, isFocused, isMissing },
-  variant,
-  alignment,
-}: FieldInputProps) {
+export function FieldInput({ field, state: { isFocused, isMissing }, variant, alignment }: FieldInputProps) {
   const form = useForm();
   const inputRef = useRef<TextInput>(null);
+  const text = useFormSelector((inputs) => getFieldEntry(inputs, field).text);
   const selection = useFormState((state) => (isFocused ? state.selection : undefined));
   const [width, setWidth] = useState(Infinity);
   const maxFontSize = typography[variant].size * Math.min(useTextScale(), typography[variant].maxScale);

@@ -66,7 +66,7 @@ export function QuantityField({
           variant={isCompact ? 'heading' : 'value'}
           alignment={isStacked ? 'left' : 'right'}
         />
-        <UnitPicker field={field} unit={state.reading.unit} isCompact={isCompact} />
+        <UnitPicker field={field} unit={state.unit} isCompact={isCompact} />
       </View>
     </FieldFrame>
   );

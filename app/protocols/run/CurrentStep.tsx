@@ -52,7 +52,7 @@ export function CurrentStep({ run, step }: { run: Run; step: Step }) {
           {hasDraft && <Pill icon="ellipsis-horizontal" label="Unsaved note" />}
         </View>
       )}
-      <StepScrollView key={step.index} height={areaHeight - rowHeight}>
+      <StepScrollView stepIndex={step.index} height={areaHeight - rowHeight}>
         <StepText testID="step-text" text={step.text} variant="display" fontSize={fontSize} />
       </StepScrollView>
       {step.durationSec !== null && (

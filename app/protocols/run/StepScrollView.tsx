@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -12,17 +12,21 @@ const INDICATOR_HEIGHT = 72;
 const PAGE_FRACTION = 0.5;
 
 interface StepScrollViewProps {
+  stepIndex: number;
   height: number;
   children: ReactNode;
 }
 
 /** Shows More while text is out of view, because a step that is cut between two lines looks complete. */
-export function StepScrollView({ height, children }: StepScrollViewProps) {
+export function StepScrollView({ stepIndex, height, children }: StepScrollViewProps) {
   const scrollRef = useRef<ScrollView>(null);
   const [contentHeight, setContentHeight] = useState(0);
   const [scrollOffset, setScrollOffset] = useState(0);
   const hasHiddenText = height > 0 && contentHeight - scrollOffset - height > STEP_PADDING;
 
+  useLayoutEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [stepIndex]);
   return (
     <View className="flex-1">
       <ScrollView
