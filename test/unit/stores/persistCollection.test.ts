@@ -98,7 +98,7 @@ describe('corrupt values', () => {
     expect(getBackups(values)).toEqual([originalText]);
   });
 
-  test('corrupt text stays in place if its backup fails', async () => {
+  test('corrupt text is not overwritten if its backup fails', async () => {
     const values = new Map([[MAIN_KEY, '{']]);
     const { collection } = await openCollection(values, {
       shouldFail: (_operation, key) => key.includes('.backup.'),
