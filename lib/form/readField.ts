@@ -46,7 +46,7 @@ function isInRange(value: Fraction, { min, max, isMinExclusive, isInteger }: Fie
 }
 
 /** Parses `entry` and checks it against the range of `field`. */
-export function readFieldEntry(entry: FieldEntry, field: FieldDefinition): FieldReading {
+function readFieldEntry(entry: FieldEntry, field: FieldDefinition): FieldReading {
   const result = parseQuantity(entry.text, { ...entry, units: field.units });
   if (result.ok) {
     const { quantity, numberText } = result;

@@ -3,7 +3,7 @@ import type Fraction from 'fraction.js';
 import { getPowerOfTen } from './getPowerOfTen';
 import { toSuperscript } from './superscript';
 
-export const DISPLAY_DIGIT_COUNT = 3;
+const DISPLAY_DIGIT_COUNT = 3;
 
 export interface FormattedNumber {
   /** For the screen, such as `96.2` or `1.00 × 10⁶`. */

@@ -1,22 +1,9 @@
-import { expectResults, openTool } from './support/actions';
+import { expectResults, openTool, tapWithBounce } from './support/actions';
 import { tapButton, tapKeys } from './support/calculatorActions';
 import { expect, test } from './support/fixtures';
 
 test.use({ hasTouch: true });
 test.beforeEach(({ page }) => page.clock.install());
-
-/** Taps the centre of `locator` twice, 100 ms apart on the page's clock. */
-async function tapWithBounce(locator) {
-  const page = locator.page();
-  await locator.tap({ trial: true });
-  const { x, y, width, height } = await locator.boundingBox();
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 60_000));
-  for (let tapCount = 0; tapCount < 2; tapCount += 1) {
-    await page.touchscreen.tap(x + width / 2, y + height / 2);
-    await page.clock.runFor(100);
-  }
-  await page.clock.resume();
-}
 
 test('a bounced unit key leaves the following field and its unit alone', async ({ page }) => {
   await openTool(page, 'dilution');

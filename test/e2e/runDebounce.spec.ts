@@ -1,4 +1,4 @@
-import { seedCollection } from './support/actions';
+import { pressButton, seedCollection, tapWithBounce } from './support/actions';
 import { expect, test } from './support/fixtures';
 import {
   expectStep,
@@ -11,20 +11,6 @@ import {
 
 test.use({ hasTouch: true });
 test.beforeEach(({ page }) => page.clock.install());
-
-/** Touches `control` twice, 100 ms and 4 pt apart. */
-async function tapWithBounce(control) {
-  const page = control.page();
-  await control.hover();
-  await expect(control).toBeEnabled();
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
-  const { x, y, width, height } = await control.boundingBox();
-  await page.touchscreen.tap(x + width / 2, y + height / 2);
-  await page.clock.runFor(100);
-  await page.touchscreen.tap(x + width / 2 + 4, y + height / 2);
-  await page.clock.runFor(500);
-  await page.clock.resume();
-}
 
 test('a bounced tap on Next or Back moves one step', async ({ page }) => {
   await startRun(page);
@@ -55,4 +41,17 @@ test('a bounced tap that closes a dialog does not reach the row beneath it', asy
   await page.getByRole('button', { name: 'Western blot' }).click({ delay: 1000 });
   await tapWithBounce(getButton(page.getByRole('dialog'), 'Delete'));
   await expect(page.getByRole('button', { name: /\d steps/ })).toHaveCount(3);
+});
+
+test('a bounced tap in a timer sheet acts once and does not reach the run', async ({ page }) => {
+  await startRun(page);
+  const chips = page.getByRole('group', { name: 'Running timers' }).getByRole('button', { name: 'Block' });
+  const sheet = page.getByRole('dialog');
+  await pressButton(page, 'Quick timer');
+  await tapWithBounce(sheet.getByRole('button', { name: 'Block' }));
+  await expect(chips).toHaveCount(1);
+  await chips.tap();
+  await tapWithBounce(getButton(sheet, 'Cancel'));
+  await expectStep(page, 1);
+  await expect(chips).toHaveCount(0);
 });

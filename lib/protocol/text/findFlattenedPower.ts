@@ -3,7 +3,7 @@ import { toSuperscript } from '@/lib/quantity/superscript';
 export interface FlattenedPower {
   writtenNumber: string;
   suggestedNumber: string;
-  /** The whole text, with `suggestedNumber` in place. */
+  /** The whole text, with `suggestedNumber` substituted. */
   correctedText: string;
 }
 

@@ -61,3 +61,17 @@ export async function seedCollection(page, name, records) {
 export function readCollection(page, name) {
   return page.evaluate((key) => JSON.parse(localStorage.getItem(key))?.records ?? [], `meniscus.${name}`);
 }
+
+/** Touches `control` twice, 100 ms and 4 pt apart. Requires `hasTouch` and an installed clock. */
+export async function tapWithBounce(control) {
+  const page = control.page();
+  await control.hover();
+  await expect(control).toBeEnabled();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+  const { x, y, width, height } = await control.boundingBox();
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await page.clock.runFor(100);
+  await page.touchscreen.tap(x + width / 2 + 4, y + height / 2);
+  await page.clock.runFor(500);
+  await page.clock.resume();
+}

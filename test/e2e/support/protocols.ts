@@ -7,7 +7,7 @@ import { SAMPLE_PROTOCOLS, WESTERN_BLOT } from '@/dev/samples/sampleProtocols';
 import { pressButton, seedCollection } from './actions';
 
 /** Returns `content` as a stored record. */
-export function createStoredProtocol(content, overrides = {}) {
+function createStoredProtocol(content, overrides = {}) {
   return { ...content, id: content.sourceId, importedAt: '2027-01-04T09:00:00.000Z', ...overrides };
 }
 
