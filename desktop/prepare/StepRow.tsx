@@ -36,7 +36,7 @@ export const StepRow = memo(function StepRow({ row, stepNumber }: { row: Row; st
     <li
       data-testid="step-row"
       data-duration-sec={duration.ok ? duration.durationSec : undefined}
-      className="card grid grid-cols-[auto_minmax(0,1fr)] gap-x-1 p-2 pb-3 pl-3.5 [contain-intrinsic-height:auto_92px] [content-visibility:auto]"
+      className="card grid grid-cols-[auto_minmax(0,1fr)] gap-x-1 p-2 pb-3 pl-3.5 [contain-intrinsic-height:auto_92px] [&:nth-child(n+40)]:[content-visibility:auto]"
     >
       <span className="text-captionStrong mt-1.5 grid min-h-8 min-w-8 place-items-center self-start rounded-full bg-accent/15 px-1.5 tabular-nums text-accent">
         {stepNumber}
