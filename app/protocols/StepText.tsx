@@ -1,8 +1,8 @@
 import { StyleSheet, Text as NativeText } from 'react-native';
 
 import { Text, type TextProps } from '@/components/Text';
-import { findQuantities } from '@/lib/protocol/findQuantities';
-import { joinQuantities } from '@/lib/protocol/joinQuantities';
+import { preventLineBreaks } from '@/lib/protocol/joinQuantities';
+import { mapQuantities } from '@/lib/protocol/mapQuantities';
 import { colors, fonts } from '@/lib/theme';
 
 // A nested native Text inherits its size and line height.
@@ -10,17 +10,13 @@ const styles = StyleSheet.create({ quantity: { color: colors.accent, fontFamily:
 
 /** A step's text, with each quantity highlighted and kept on one line. */
 export function StepText({ text, ...textProps }: TextProps & { text: string }) {
-  const quantities = findQuantities(text);
-  const joinedText = joinQuantities(text);
   return (
     <Text {...textProps}>
-      {quantities.flatMap(({ start, end }, index) => [
-        text.slice(quantities[index - 1]?.end ?? 0, start),
+      {mapQuantities(text, (quantityText, index) => (
         <NativeText key={index} allowFontScaling={false} style={styles.quantity}>
-          {joinedText.slice(start, end)}
-        </NativeText>,
-      ])}
-      {text.slice(quantities.at(-1)?.end ?? 0)}
+          {preventLineBreaks(quantityText)}
+        </NativeText>
+      ))}
     </Text>
   );
 }

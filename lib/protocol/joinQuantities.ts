@@ -1,10 +1,10 @@
-import { findQuantities } from './findQuantities';
+import { mapQuantities } from './mapQuantities';
+
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00A0');
+}
 
 /** Replaces the spaces within each quantity by no-break spaces. Offsets into `text` stay valid. */
 export function joinQuantities(text: string): string {
-  let joinedText = '';
-  for (const { start, end } of findQuantities(text)) {
-    joinedText += text.slice(joinedText.length, start) + text.slice(start, end).replace(/ /g, '\u00A0');
-  }
-  return joinedText + text.slice(joinedText.length);
+  return mapQuantities(text, preventLineBreaks).join('');
 }
