@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { formatClockTime, formatDate, formatRelativeDate } from '@/lib/time/formatDateTime';
+import { formatClockTime, formatDate, formatRelativeDate, formatTimestamp } from '@/lib/time/formatDateTime';
 import type { Services } from '@/services';
 import { combineSubscriptions } from '@/stores/feature';
 
@@ -10,7 +10,8 @@ import { useServices } from './useServices';
 /** Each function takes an ISO 8601 timestamp. */
 export interface TimeLabels {
   formatTime(timestamp: string): string;
-  formatDate(timestamp: string): string;
+  /** Includes the date, unless it is that of `referenceTimestamp`. */
+  formatTimestamp(timestamp: string, referenceTimestamp?: string): string;
   formatRelativeDate(timestamp: string): string;
 }
 
@@ -37,7 +38,8 @@ export function useTimeLabels(): TimeLabels {
   }, [navigation, services, now, timeFormat]);
   return {
     formatTime: (timestamp) => formatClockTime(Date.parse(timestamp), timeFormat),
-    formatDate: (timestamp) => formatDate(Date.parse(timestamp), timeFormat),
+    formatTimestamp: (timestamp, referenceTimestamp) =>
+      formatTimestamp(timestamp, timeFormat, referenceTimestamp),
     formatRelativeDate: (timestamp) => formatRelativeDate(Date.parse(timestamp), now, timeFormat),
   };
 }

@@ -2,7 +2,7 @@ import { formatCount } from '@/lib/formatCount';
 import type { RunExport } from '@/lib/run/runExport';
 import { summarizeRun } from '@/lib/run/summarizeRun';
 import { formatDuration } from '@/lib/time/duration';
-import { formatClockTime, formatDate } from '@/lib/time/formatDateTime';
+import { formatTimestamp } from '@/lib/time/formatDateTime';
 
 export interface EntryStep {
   stepNumber: number;
@@ -36,12 +36,8 @@ function resolveTimeZone(timeZone: string): string {
 /** Clock times are those of the phone's time zone. One that is not on the run's first day includes its date. */
 export function buildNotebookEntry({ protocol, run, timeZone }: RunExport): NotebookEntry {
   const timeFormat = { timeZone: resolveTimeZone(timeZone), uses24HourClock: true };
-  const getDate = (timestamp: string) => formatDate(Date.parse(timestamp), timeFormat);
-  const getClockTime = (timestamp: string) => formatClockTime(Date.parse(timestamp), timeFormat);
-  const formatFullTime = (timestamp: string) => `${getDate(timestamp)}, ${getClockTime(timestamp)}`;
-  const startDate = getDate(run.startedAt);
-  const formatTime = (timestamp: string) =>
-    (getDate(timestamp) === startDate ? getClockTime : formatFullTime)(timestamp);
+  const formatFullTime = (timestamp: string) => formatTimestamp(timestamp, timeFormat);
+  const formatTime = (timestamp: string) => formatTimestamp(timestamp, timeFormat, run.startedAt);
 
   const summary = summarizeRun(protocol, run);
   return {

@@ -27,6 +27,20 @@ export function formatDate(timeMs: number, { timeZone }: TimeFormat): string {
   return formatWithOptions(timeMs, { timeZone, day: 'numeric', month: 'short', year: 'numeric' });
 }
 
+/** Formats as `5 Jan 2027, 14:21`, or as `14:21` on the day of `referenceTimestamp`. Both are ISO 8601. */
+export function formatTimestamp(
+  timestamp: string,
+  timeFormat: TimeFormat,
+  referenceTimestamp?: string,
+): string {
+  const timeMs = Date.parse(timestamp);
+  const date = formatDate(timeMs, timeFormat);
+  const clockTime = formatClockTime(timeMs, timeFormat);
+  const isReferenceDate =
+    referenceTimestamp && date === formatDate(Date.parse(referenceTimestamp), timeFormat);
+  return isReferenceDate ? clockTime : `${date}, ${clockTime}`;
+}
+
 const HALF_YEAR_MS = 182 * 86_400_000;
 
 /** Formats as `today`, as `5 Jan` within half a year of `now`, or else as `5 Jan 2027`. */

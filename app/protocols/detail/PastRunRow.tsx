@@ -15,7 +15,7 @@ interface PastRunRowProps {
   onOpen(runId: string): void;
 }
 
-export function PastRunRow({ run, timeLabels: { formatDate, formatTime }, onOpen }: PastRunRowProps) {
+export function PastRunRow({ run, timeLabels: { formatTimestamp }, onOpen }: PastRunRowProps) {
   const { label, icon, color } = RUN_STATES[run.state];
   const details = [
     label,
@@ -27,7 +27,7 @@ export function PastRunRow({ run, timeLabels: { formatDate, formatTime }, onOpen
       <ListRow
         icon={icon}
         iconColor={color}
-        title={`${formatDate(run.startedAt)}, ${formatTime(run.startedAt)}`}
+        title={formatTimestamp(run.startedAt)}
         subtitle={details.join(' · ')}
         onPress={() => onOpen(run.id)}
       />

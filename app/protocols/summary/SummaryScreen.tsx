@@ -16,23 +16,18 @@ import { StepRecord } from './StepRecord';
 export function SummaryScreen({ route }: ProtocolsScreenProps<'summary'>) {
   const { runs, runExporter } = useStores();
   const run = useStore(runs, ({ records }) => records.findLast(({ id }) => id === route.params.runId));
-  const { formatDate, formatTime } = useTimeLabels();
+  const { formatTimestamp } = useTimeLabels();
   if (!run) return null;
 
   const summary = summarizeRun(run.protocol, run);
-  const startDate = formatDate(run.startedAt);
-  /** Adds the date to a time that is not on the day of the start. */
-  const formatTimestamp = (timestamp: string) => {
-    const date = formatDate(timestamp);
-    return date === startDate ? formatTime(timestamp) : `${date}, ${formatTime(timestamp)}`;
-  };
-  const period = `${startDate}, ${formatTime(run.startedAt)} – ${run.finishedAt ? formatTimestamp(run.finishedAt) : 'now'}`;
+  const formatRunTime = (timestamp: string) => formatTimestamp(timestamp, run.startedAt);
+  const period = `${formatTimestamp(run.startedAt)} – ${run.finishedAt ? formatRunTime(run.finishedAt) : 'now'}`;
 
   return (
     <StackScreen title="Run summary">
       <ActionList
         data={summary.steps}
-        renderItem={({ item }) => <StepRecord summary={item} formatTimestamp={formatTimestamp} />}
+        renderItem={({ item }) => <StepRecord summary={item} formatTimestamp={formatRunTime} />}
         ListHeaderComponent={
           <View className="gap-3 pb-2">
             <RunTotals run={run} summary={summary} period={period} />
