@@ -23,6 +23,7 @@ export interface Collection<Item> extends StoreApi<CollectionState<Item>> {
   loadRecords(): Promise<void>;
   /** Replaces the record with the same ID, or appends `record`. */
   saveRecord(record: Item): void;
+  /** Changes and writes nothing if no record matches. */
   removeRecords(predicate: (record: Item) => boolean): void;
   /** Resolves to whether every change made before the call is in storage. */
   flushWrites(): Promise<boolean>;
@@ -112,7 +113,9 @@ export function persistCollection<Item>(
       store.setState({ records });
     },
     removeRecords(predicate) {
-      store.setState(({ records }) => ({ records: records.filter((record) => !predicate(record)) }));
+      const previousRecords = store.getState().records;
+      const records = previousRecords.filter((record) => !predicate(record));
+      if (records.length < previousRecords.length) store.setState({ records });
     },
     clearRecords() {
       // Queued before the state changes, so that the write which the change triggers finds nothing to do.

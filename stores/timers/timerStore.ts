@@ -62,10 +62,6 @@ export function createTimerStore(context: FeatureContext): TimerStore {
       ? timer
       : transitions.restoreTimer({ ...timer, label: createUniqueLabel(timer.label) }, now);
 
-  function removeTimer(predicate: (timer: Timer) => boolean): void {
-    if (collection.getState().records.some(predicate)) collection.removeRecords(predicate);
-  }
-
   return {
     ...collection,
     startTimer(request) {
@@ -90,9 +86,10 @@ export function createTimerStore(context: FeatureContext): TimerStore {
       if (!timer) return;
       const action = { label: 'Undo', onPress: () => applyTransition(timerId, restoreTimer) };
       context.toasts.showToast({ message: `${timer.label} cancelled`, tone: 'info', action });
-      clock.setTimeout(() => removeTimer((record) => record === timer), CANCELLED_RETENTION_MS);
+      clock.setTimeout(() => collection.removeRecords((record) => record === timer), CANCELLED_RETENTION_MS);
     },
-    dismissTimer: (timerId) => removeTimer(({ id, state }) => id === timerId && state === 'done'),
+    dismissTimer: (timerId) =>
+      collection.removeRecords(({ id, state }) => id === timerId && state === 'done'),
     expireTimers() {
       const now = clock.getTime();
       const previousRecords = collection.getState().records;
