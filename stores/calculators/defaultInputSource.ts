@@ -1,8 +1,9 @@
-import { type CellCount, sortNewestFirst } from '@/lib/calculators/cellCount/cellCount';
+import type { CellCount } from '@/lib/calculators/cellCount/cellCount';
 import { getCountInputs } from '@/lib/calculators/seeding/countPrefill';
 import type { FormInputs } from '@/lib/form/field';
 import { getSettingsInputs } from '@/lib/form/sharedFields';
 import type { Settings } from '@/lib/settings';
+import { sortNewestFirst } from '@/lib/time/sortNewestFirst';
 
 import { combineSubscriptions } from '../feature';
 import type { InputSource } from '../form/inputSource';
@@ -22,7 +23,7 @@ export function createDefaultInputSource(
       const settings = settingsStore.getSettings();
       const counts = cellCounts.getState().records;
       if (cache?.settings !== settings || cache.counts !== counts) {
-        const [newestCount] = sortNewestFirst(counts);
+        const [newestCount] = sortNewestFirst(counts, 'createdAt');
         const inputs = { ...getSettingsInputs(settings), ...(newestCount && getCountInputs(newestCount)) };
         cache = { settings, counts, inputs };
       }

@@ -9,8 +9,9 @@ import { CopyableText } from '@/components/result/Copyable';
 import { InstructionPart } from '@/components/result/InstructionPart';
 import { Text } from '@/components/Text';
 import { useStores } from '@/hooks/useStores';
-import { type CellCount, sortNewestFirst } from '@/lib/calculators/cellCount/cellCount';
+import type { CellCount } from '@/lib/calculators/cellCount/cellCount';
 import { describeSavedCount, formatSavedCount } from '@/lib/calculators/cellCount/describeCellCount';
+import { sortNewestFirst } from '@/lib/time/sortNewestFirst';
 
 import { useCountTime } from '../useCountTime';
 
@@ -68,7 +69,7 @@ export function SavedCountsSheet({ onClose }: { onClose(): void }) {
   return (
     <Sheet title="Saved counts" isScrollable={false} onClose={onClose}>
       <FlatList
-        data={sortNewestFirst(counts)}
+        data={sortNewestFirst(counts, 'createdAt')}
         renderItem={renderCount}
         keyboardShouldPersistTaps="always"
         ListEmptyComponent={

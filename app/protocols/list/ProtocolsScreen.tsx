@@ -17,6 +17,7 @@ import { useTimeLabels } from '@/hooks/useTimeLabels';
 import { useViewport } from '@/hooks/useViewport';
 import type { Protocol } from '@/lib/protocol/protocol';
 import { findActiveRun } from '@/lib/run/run';
+import { sortNewestFirst } from '@/lib/time/sortNewestFirst';
 
 import { NO_SCROLL_ANCHORING } from '../ActionList';
 import { DeleteProtocolDialog } from '../DeleteProtocolDialog';
@@ -28,12 +29,6 @@ import { ProtocolRow } from './ProtocolRow';
 
 /** With a row's own padding, this makes the screen's side margin. */
 const GRID_INSET = 10;
-
-function sortNewestFirst(protocols: readonly Protocol[]): Protocol[] {
-  return [...protocols]
-    .reverse()
-    .sort((first, second) => Date.parse(second.importedAt) - Date.parse(first.importedAt));
-}
 
 export function ProtocolsScreen({ navigation }: ProtocolsScreenProps<'protocols'>) {
   const status = useProtocolDataStatus();
@@ -47,7 +42,7 @@ export function ProtocolsScreen({ navigation }: ProtocolsScreenProps<'protocols'
   const [protocolToDelete, setProtocolToDelete] = useState<Protocol | null>(null);
   const listRef = useRef<FlashListRef<Protocol>>(null);
 
-  const protocols = status === 'loading' ? [] : sortNewestFirst(records);
+  const protocols = status === 'loading' ? [] : sortNewestFirst(records, 'importedAt');
   const activeRun = findActiveRun(runs);
   const lastRunTimes = new Map(runs.map(({ protocolId, startedAt }) => [protocolId, startedAt]));
   const openScanner = () => navigation.navigate('scanner');

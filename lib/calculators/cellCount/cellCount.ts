@@ -16,10 +16,3 @@ export const cellCountSchema = v.object({
 export type CellCount = v.InferOutput<typeof cellCountSchema>;
 
 export type SquareTally = CellCount['squares'][number];
-
-export function sortNewestFirst(counts: readonly CellCount[]): CellCount[] {
-  // Reversed first, so that the later of two records with one timestamp leads.
-  return [...counts]
-    .reverse()
-    .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
-}

@@ -3,9 +3,10 @@ import { formatCount } from '@/lib/formatCount';
 import { convertToFraction } from '@/lib/quantity/convertToFraction';
 import { formatInUnit, type FormattedQuantity, formatVolume } from '@/lib/quantity/formatQuantity';
 import { getUnitFactor } from '@/lib/quantity/units';
+import { sortNewestFirst } from '@/lib/time/sortNewestFirst';
 
 import { type CountResult, sumTallies } from './calculateCellCount';
-import { type CellCount, sortNewestFirst } from './cellCount';
+import type { CellCount } from './cellCount';
 import { NEUBAUER_SQUARE_FACTOR } from './cellCountForm';
 import type { CountDraft } from './countDraft';
 import { type CountTerms, evaluateCellCount } from './evaluateCellCount';
@@ -46,7 +47,7 @@ export function describeCountWarning({ squares, excludedSquares }: CountDraft): 
 /** Returns the count in progress, or else the newest of `savedCounts`, as one line for the hub. */
 export function summarizeCellCount(inputs: FormInputs, savedCounts: readonly CellCount[]): string | null {
   const outcome = evaluateCellCount(inputs);
-  const [newestCount] = sortNewestFirst(savedCounts);
+  const [newestCount] = sortNewestFirst(savedCounts, 'createdAt');
   const count =
     outcome.status === 'solved' ? formatCountResult(outcome) : newestCount && formatSavedCount(newestCount);
   return count ? `${count.cellsPerMl.text} · ${count.viabilityPct.text}` : null;
